@@ -1,0 +1,25 @@
+const untranspiledPackages = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@gorhom',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/build/'],
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+  fakeTimers: { enableGlobally: true },
+  // The first screen test of a worker transpiles the navigator and every screen it opens.
+  testTimeout: 120_000,
+};
