@@ -1,0 +1,30 @@
+export const APP_SCHEME = 'cuehop';
+
+/** Equals `LSApplicationQueriesSchemes` in Info.plist. iOS 27 reads only the first 25 entries. */
+export const DECLARED_SCHEMES: readonly string[] = [
+  'mailto',
+  'message',
+  'calshow',
+  'shortcuts',
+  'googlegmail',
+  'ms-outlook',
+  'comgooglemaps',
+  'waze',
+  'citymapper',
+  'uber',
+  'whatsapp',
+  'tg',
+  'slack',
+  'msteams',
+  'zoomus',
+  'spotify',
+  'audible',
+  'notion',
+  'strava',
+  'alipays',
+  'alipayqr',
+  'weixin',
+  'dingtalk',
+  'wxwork',
+  'iosamap',
+];
