@@ -1,0 +1,7 @@
+import type { DanglingReference } from '../model/types';
+import type { CollectionName } from './backupFormat';
+
+export type ImportWarning =
+  | { type: 'duplicateId'; collection: CollectionName; name: string }
+  | { type: 'danglingScene'; name: string; references: DanglingReference[] }
+  | { type: 'danglingDefault' };
