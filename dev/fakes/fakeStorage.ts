@@ -1,0 +1,34 @@
+import type { KeyValueStorage } from '../../src/services/storage';
+import { Barrier } from './timing';
+
+/** Pass one instance to a second `createFakeServices` call to model a restart. */
+export class FakeStorage implements KeyValueStorage {
+  entries: Record<string, string>;
+  shouldFailReads = false;
+  shouldFailWrites = false;
+  readonly readBarrier = new Barrier();
+  readonly writeBarrier = new Barrier();
+  /** The argument of every `setMany` call, including failed and pending ones. */
+  readonly writeCalls: Record<string, string>[] = [];
+
+  constructor(entries: Record<string, string> = {}) {
+    this.entries = { ...entries };
+  }
+
+  async getMany(keys: string[]): Promise<Record<string, string | null>> {
+    await this.readBarrier.waitUntilReleased();
+    if (this.shouldFailReads) {
+      throw new Error('getMany failed: shouldFailReads is true');
+    }
+    return Object.fromEntries(keys.map((key) => [key, this.entries[key] ?? null]));
+  }
+
+  async setMany(entries: Record<string, string>): Promise<void> {
+    this.writeCalls.push(entries);
+    await this.writeBarrier.waitUntilReleased();
+    if (this.shouldFailWrites) {
+      throw new Error('setMany failed: shouldFailWrites is true');
+    }
+    this.entries = { ...this.entries, ...entries };
+  }
+}
