@@ -5,7 +5,7 @@ import { RECORD_LABELS, type CollectionName } from './backupFormat';
 const FILE_ERROR_MESSAGES = {
   empty: 'This file is empty. Choose another backup, or export it again.',
   notJson:
-    'This file isn’t valid JSON. Choose a file that Cuehop exported, or check your edits to it.',
+    'This file isn’t valid JSON. Choose a file that Cuehop exported. If you edited it, look for a comment, an extra comma or a missing quotation mark.',
   truncated:
     'This file is incomplete: it stops before the end of the backup. Copy or export it again.',
   wrongEncoding:

@@ -17,8 +17,8 @@ const settingsSchema = v.object(
     defaultCommandId: v.nullish(idSchema, null),
     showLocationCard: v.nullish(booleanSchema, true),
     // An import applies neither of these, so a malformed value does not reject the file.
-    lastBackupAt: v.fallback(v.nullable(timestampSchema), null),
-    lastRoute: v.fallback(v.nullable(lastRouteSchema), null),
+    lastBackupAt: v.fallback(v.nullish(timestampSchema, null), null),
+    lastRoute: v.fallback(v.nullish(lastRouteSchema, null), null),
   },
   'Use a JSON object.',
 );
