@@ -1,0 +1,15 @@
+import { render, screen } from '@testing-library/react-native';
+import { processColor } from 'react-native';
+import { LinearGradient } from './LinearGradient';
+
+it('draws the colours from top to bottom and takes no touches', () => {
+  render(<LinearGradient colors={['#2ed373', '#0a0b0b']} locations={[0, 0.4]} />);
+
+  expect(screen.root.props).toMatchObject({
+    colors: [processColor('#2ed373'), processColor('#0a0b0b')],
+    locations: [0, 0.4],
+    startPoint: { x: 0.5, y: 0 },
+    endPoint: { x: 0.5, y: 1 },
+    pointerEvents: 'none',
+  });
+});

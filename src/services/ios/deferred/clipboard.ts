@@ -1,0 +1,1 @@
+export { default as SystemClipboard } from '@react-native-clipboard/clipboard';

@@ -1,0 +1,1 @@
+export { default as DateTimePicker } from '@react-native-community/datetimepicker';

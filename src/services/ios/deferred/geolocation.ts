@@ -1,0 +1,1 @@
+export { default as Geolocation } from '@react-native-community/geolocation';

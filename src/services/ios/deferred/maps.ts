@@ -1,0 +1,1 @@
+export { default as AppleMapView } from 'react-native-maps';

@@ -1,0 +1,94 @@
+import { cuehopModule } from '../../../dev/testing/ios/cuehopModuleMock';
+import { createNativeError } from '../../../dev/testing/ios/nativeModules';
+import { geocoder } from './geocoder';
+
+function buildPlacemark(overrides = {}) {
+  return {
+    lat: 51.5,
+    lon: -0.1,
+    name: '14 Alder Square',
+    streetNumber: '14',
+    street: 'Alder Square',
+    district: 'Islington',
+    city: 'London',
+    ...overrides,
+  };
+}
+
+const NO_STREET = { streetNumber: '', street: '' };
+
+describe('search', () => {
+  it('returns the name, the address and the coordinate', async () => {
+    cuehopModule.searchPlacemarks.mockResolvedValue([buildPlacemark({ name: 'Corner Café' })]);
+
+    expect(await geocoder.search('café', null)).toEqual([
+      { name: 'Corner Café', address: '14 Alder Square, Islington, London', lat: 51.5, lon: -0.1 },
+    ]);
+  });
+
+  it('returns a null address for a place that has none', async () => {
+    cuehopModule.searchPlacemarks.mockResolvedValue([
+      buildPlacemark({ ...NO_STREET, name: 'North Sea', district: '', city: '' }),
+    ]);
+
+    expect(await geocoder.search('sea', null)).toMatchObject([{ address: null }]);
+  });
+
+  it('returns at most 10 results', async () => {
+    cuehopModule.searchPlacemarks.mockResolvedValue(Array(25).fill(buildPlacemark()));
+
+    expect(await geocoder.search('square', null)).toHaveLength(10);
+  });
+
+  it.each([
+    [{ center: { lat: 31.2, lon: 121.5 }, spanM: 800 }, [31.2, 121.5, 800]],
+    [null, [0, 0, 0]],
+  ])('passes the bias region %j as %j', async (biasRegion, expectedArguments) => {
+    cuehopModule.searchPlacemarks.mockResolvedValue([]);
+
+    await geocoder.search('地铁', biasRegion);
+
+    expect(cuehopModule.searchPlacemarks).toHaveBeenLastCalledWith('地铁', ...expectedArguments);
+  });
+
+  it('rejects when the geocoder is unreachable', async () => {
+    cuehopModule.searchPlacemarks.mockRejectedValue(createNativeError('ERR_GEOCODER'));
+
+    await expect(geocoder.search('café', null)).rejects.toThrow('ERR_GEOCODER');
+  });
+});
+
+describe('reverse', () => {
+  it.each([
+    ['14 Alder Square, Islington, London', {}],
+    ['14 Alder Square, Islington, London', { name: 'N1 1AA' }],
+    [
+      'Torstraße 5, Mitte, Berlin',
+      {
+        name: 'Torstraße 5',
+        streetNumber: '5',
+        street: 'Torstraße',
+        district: 'Mitte',
+        city: 'Berlin',
+      },
+    ],
+    ['Hyde Park, London', { ...NO_STREET, name: 'Hyde Park', district: '' }],
+    ['Singapore', { ...NO_STREET, name: 'Singapore', district: '', city: 'Singapore' }],
+  ])('formats "%s" from %j', async (expectedAddress, overrides) => {
+    cuehopModule.reverseGeocode.mockResolvedValue([buildPlacemark(overrides)]);
+
+    expect(await geocoder.reverse(51.5, -0.1)).toBe(expectedAddress);
+  });
+
+  it('resolves null when there is no result', async () => {
+    cuehopModule.reverseGeocode.mockResolvedValue([]);
+
+    expect(await geocoder.reverse(0, 0)).toBeNull();
+  });
+
+  it('rejects when the geocoder is unreachable', async () => {
+    cuehopModule.reverseGeocode.mockRejectedValue(createNativeError('ERR_GEOCODER'));
+
+    await expect(geocoder.reverse(51.5, -0.1)).rejects.toThrow('ERR_GEOCODER');
+  });
+});

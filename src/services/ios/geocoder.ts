@@ -1,0 +1,40 @@
+import { MAX_SEARCH_RESULT_COUNT, type Geocoder, type GeocoderResult } from '../geocoder';
+import { NativeCuehop, type Placemark } from './NativeCuehop';
+
+const UNBIASED_REGION = { center: { lat: 0, lon: 0 }, spanM: 0 };
+
+function formatStreet({ name, streetNumber, street }: Placemark): string {
+  // The name of an address has the local order of number and street, as in "Torstraße 5".
+  const isAddressName = street !== '' && name.includes(street) && name.includes(streetNumber);
+  return isAddressName ? name : `${streetNumber} ${street}`.trim();
+}
+
+function joinParts(parts: string[]): string | null {
+  return [...new Set(parts.filter(Boolean))].join(', ') || null;
+}
+
+function convertSearchResult(placemark: Placemark): GeocoderResult {
+  const { lat, lon, name, district, city } = placemark;
+  const street = formatStreet(placemark);
+  return {
+    lat,
+    lon,
+    name: name || street || district || city,
+    address: joinParts([street, district, city]),
+  };
+}
+
+export const geocoder: Geocoder = {
+  async search(text, biasRegion) {
+    const { center, spanM } = biasRegion ?? UNBIASED_REGION;
+    const placemarks = await NativeCuehop.searchPlacemarks(text, center.lat, center.lon, spanM);
+    return placemarks.slice(0, MAX_SEARCH_RESULT_COUNT).map(convertSearchResult);
+  },
+
+  async reverse(lat, lon) {
+    const [placemark] = await NativeCuehop.reverseGeocode(lat, lon);
+    if (!placemark) return null;
+    const { name, district, city } = placemark;
+    return joinParts([formatStreet(placemark) || name, district, city]);
+  },
+};
