@@ -29,7 +29,8 @@ export class BrowserLocationProvider extends FakeLocationProvider {
     appLifecycle.setState('inactive');
     const isAllowed = await dialogs.confirm({
       title: 'Allow “Cuehop” to use your location?',
-      message: 'Your location picks the scene for the place you are in.',
+      message:
+        'Cuehop uses your location to open the right app for the place you are in, and to show where you are on the map.',
       confirmLabel: 'Allow While Using App',
       cancelLabel: 'Don’t Allow',
     });
