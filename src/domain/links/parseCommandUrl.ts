@@ -1,4 +1,3 @@
-import { isWithinLength } from '../model/codePoints';
 import { MAX_URL_LENGTH } from '../model/limits';
 import { APP_SCHEME } from './schemes';
 import { splitUrl, type UrlParts } from './splitUrl';
@@ -69,7 +68,7 @@ export function parseCommandUrl(text: string): CommandUrlResult {
   if (trimmedText === '') {
     return createFailure('empty');
   }
-  if (!isWithinLength(trimmedText, MAX_URL_LENGTH)) {
+  if (trimmedText.length > MAX_URL_LENGTH) {
     return createFailure('tooLong');
   }
   if (INVALID_CHARACTER_PATTERN.test(trimmedText)) {

@@ -20,6 +20,8 @@ export const booleanSchema = v.boolean('Use true or false.');
 
 export const timestampSchema = v.pipe(
   v.string(TIMESTAMP_MESSAGE),
+  // RFC 3339 allows a space in place of the T.
+  v.transform((text) => text.replace(' ', 'T')),
   v.regex(TIMESTAMP_PATTERN, TIMESTAMP_MESSAGE),
   v.transform(Date.parse),
   v.finite(TIMESTAMP_MESSAGE),

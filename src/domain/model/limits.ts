@@ -2,8 +2,10 @@
 export const MAX_TITLE_LENGTH = 40;
 export const MAX_PLACE_NAME_LENGTH = 60;
 export const MAX_ADDRESS_LENGTH = 200;
-export const MAX_URL_LENGTH = 2048;
 export const MAX_ICON_LENGTH = 32;
+
+/** Counts UTF-16 units: 1,000 URLs of 2,048 four-byte code points would exceed the file limit. */
+export const MAX_URL_LENGTH = 2048;
 
 export const MAX_RECORD_COUNT = 1000;
 export const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
