@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const cloudBackupSlice = createSlice({
+  name: 'cloudBackup',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,20 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { backupSlice } from './backup/backupSlice';
+import { cloudBackupSlice } from './cloudBackup/cloudBackupSlice';
+import { configurationSlice } from './configuration/configurationSlice';
+import { deviceSlice } from './device/deviceSlice';
+import { locationSlice } from './location/locationSlice';
+import { storageSlice } from './persistence/storageSlice';
+import { routingSlice } from './routing/routingSlice';
+import { toastSlice } from './toast/toastSlice';
+
+export const rootReducer = combineSlices(
+  backupSlice,
+  cloudBackupSlice,
+  configurationSlice,
+  deviceSlice,
+  locationSlice,
+  routingSlice,
+  storageSlice,
+  toastSlice,
+);

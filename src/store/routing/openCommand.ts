@@ -1,0 +1,58 @@
+import type { Command, LastRoute, OpenStatus } from '../../domain/model/types';
+import { settingsChanged } from '../configuration/configurationSlice';
+import { selectLastRoute } from '../configuration/selectors';
+import type { AppThunk } from '../types';
+import { checkTarget, openTarget, type OpenOutcome, type Target } from './openTarget';
+import { failureChanged, type RouteFailure } from './routingSlice';
+
+const OPEN_STATUS_BY_OUTCOME: Record<OpenOutcome, OpenStatus> = {
+  opened: 'opened',
+  notInstalled: 'notInstalled',
+  maybeNotInstalled: 'failed',
+  openFailed: 'failed',
+};
+
+export function reportFailure(failure: RouteFailure): AppThunk {
+  return (dispatch, _getState, { haptics }) => {
+    haptics.play('error');
+    dispatch(failureChanged(failure));
+  };
+}
+
+/** Opens `target` and reports the outcome. `route` is null unless routing chose the command. */
+export function openCheckedCommand(
+  command: Command,
+  target: Target,
+  route: LastRoute | null,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { urlOpener }) => {
+    const outcome = await openTarget(urlOpener, target);
+
+    // A later run or an import may have replaced lastRoute while iOS was asking the user.
+    if (route && selectLastRoute(getState())?.at === route.at) {
+      const lastRoute = { ...route, openStatus: OPEN_STATUS_BY_OUTCOME[outcome] };
+      dispatch(settingsChanged({ lastRoute }));
+    }
+    if (outcome === 'opened') {
+      dispatch(failureChanged(null));
+      return;
+    }
+    dispatch(
+      reportFailure({
+        type: outcome,
+        commandId: command.id,
+        sceneId: route?.sceneId ?? null,
+        reason: route?.reason ?? null,
+        isLocationUnavailable: route?.locationStatus === 'unavailable',
+      }),
+    );
+  };
+}
+
+/** Opens a command without routing, as a pinned tile does. */
+export function openCommand(command: Command): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { urlOpener }) => {
+    const target = await checkTarget(urlOpener, command.url);
+    await dispatch(openCheckedCommand(command, target, null));
+  };
+}

@@ -1,0 +1,243 @@
+import {
+  advanceTimers,
+  createTestServices,
+  getCommuterConfiguration,
+  startTestApp,
+} from '../../../dev/testing/startTestApp';
+import { runGo } from './runTrigger';
+
+const TUESDAY_AT_WORK = '2027-01-12T10:00:00Z';
+const SPOTIFY_LINK = 'cuehop://open?command=c0000004-0000-4000-8000-000000000004';
+
+let services;
+let store;
+
+beforeEach(() => {
+  services = createTestServices(getCommuterConfiguration());
+});
+
+async function startAndGo(durationMs = 0) {
+  store = await startTestApp(services);
+  store.dispatch(runGo());
+  await advanceTimers(durationMs);
+}
+
+async function sendLink(url, durationMs = 0) {
+  services.linkSource.emit(url);
+  await advanceTimers(durationMs);
+}
+
+function getLastRoute() {
+  return store.getState().configuration.settings.lastRoute;
+}
+
+describe('time', () => {
+  test.each([
+    ['2027-01-12T08:42:00Z', 'citymapper://'],
+    [TUESDAY_AT_WORK, 'slack://open'],
+    ['2027-01-16T12:00:00Z', 'mailto:'],
+  ])('Go at %s at Home opens %s', async (isoTime, expectedUrl) => {
+    services.clock.setTime(isoTime);
+    await startAndGo();
+    expect(services.urlOpener.openedUrls).toEqual([expectedUrl]);
+  });
+
+  test.each([
+    ['2027-03-28T00:59:00Z', 'audible://'],
+    ['2027-03-28T01:00:00Z', 'mailto:'],
+  ])('on the day that 01:00 becomes 02:00, Go at %s opens %s', async (isoTime, expectedUrl) => {
+    services.clock.setTime(isoTime);
+    const transitionMs = Date.parse('2027-03-28T01:00:00Z');
+    services.clock.utcOffsetMinutes = (epochMs) => (epochMs < transitionMs ? 0 : 60);
+    await startAndGo();
+    expect(services.urlOpener.openedUrls).toEqual([expectedUrl]);
+  });
+
+  test('a zone change while running applies to the next trigger', async () => {
+    store = await startTestApp(services);
+    services.clock.utcOffsetMinutes = 120;
+    await sendLink('cuehop://route');
+    expect(services.urlOpener.openedUrls).toEqual(['slack://open']);
+  });
+
+  test('the time is read at the trigger, not when the fix arrives', async () => {
+    services.clock.setTime('2027-01-12T09:29:59Z');
+    services.locationProvider.fixDelayMs = 3000;
+    await startAndGo(3000);
+    expect(services.urlOpener.openedUrls).toEqual(['citymapper://']);
+  });
+});
+
+describe('what a trigger awaits', () => {
+  beforeEach(() => services.clock.setTime(TUESDAY_AT_WORK));
+
+  test('it starts no watch when a fix cannot change the result', async () => {
+    await startAndGo();
+    expect(services.locationProvider.totalWatchCount).toBe(0);
+  });
+
+  test('it does not await the permission read when a fix cannot change the result', async () => {
+    services.locationProvider.getAuthorization = () => new Promise(() => undefined);
+    await startAndGo();
+    expect(services.urlOpener.openedUrls).toEqual(['slack://open']);
+  });
+
+  test('it does not await the write of lastRoute', async () => {
+    services.storage.writeBarrier.pause();
+    await startAndGo();
+    expect(services.urlOpener.openedUrls).toEqual(['slack://open']);
+  });
+
+  test('it starts the write of lastRoute before opening', async () => {
+    let writeCountAtOpen;
+    services.urlOpener.openUrl = async () => {
+      writeCountAtOpen = services.storage.writeCalls.length;
+    };
+    await startAndGo();
+    expect(writeCountAtOpen).toBe(1);
+  });
+});
+
+describe('location', () => {
+  test('the first Go asks for permission even when no fix is needed', async () => {
+    services.clock.setTime(TUESDAY_AT_WORK);
+    services.locationProvider.permission = 'undetermined';
+    await startAndGo();
+    expect(services.locationProvider.promptCount).toBe(1);
+  });
+
+  test('a timeout opens the default and notes the unavailable location', async () => {
+    services.locationProvider.position = null;
+    await startAndGo(5000);
+    expect(getLastRoute()).toMatchObject({ reason: 'default', locationStatus: 'unavailable' });
+  });
+
+  test('denied permission is noted when no fix is needed', async () => {
+    services.clock.setTime(TUESDAY_AT_WORK);
+    services.locationProvider.permission = 'denied';
+    await startAndGo();
+    expect(getLastRoute().locationStatus).toBe('unavailable');
+  });
+
+  test('Precise Location off is noted', async () => {
+    Object.assign(services.locationProvider, { isPrecise: false, accuracyM: 5000 });
+    await startAndGo();
+    expect(getLastRoute().locationStatus).toBe('imprecise');
+  });
+
+  test('routing never geocodes', async () => {
+    await startAndGo();
+    expect(services.geocoder.reverseCalls).toEqual([]);
+  });
+});
+
+describe('opening', () => {
+  test('a missing app opens nothing, not even the default', async () => {
+    services.urlOpener.installedSchemes.delete('citymapper');
+    await startAndGo();
+    expect(services.urlOpener.openCalls).toEqual([]);
+  });
+
+  test('a missing app is recorded in lastRoute', async () => {
+    services.urlOpener.installedSchemes.delete('citymapper');
+    await startAndGo();
+    expect(getLastRoute().openStatus).toBe('notInstalled');
+  });
+
+  test('a rejected canOpenUrl still attempts the open', async () => {
+    services.urlOpener.canOpenUrl = () => Promise.reject(new Error('Undeclared scheme'));
+    await startAndGo();
+    expect(services.urlOpener.openedUrls).toEqual(['citymapper://']);
+  });
+
+  test('a late outcome does not replace the lastRoute of a later run', async () => {
+    services.urlOpener.openBarrier.pause();
+    await startAndGo();
+    services.clock.setTime(TUESDAY_AT_WORK);
+    services.urlOpener.installedSchemes.delete('slack');
+    await sendLink('cuehop://route');
+    services.urlOpener.openBarrier.resume();
+    await advanceTimers();
+    expect(getLastRoute().openStatus).toBe('notInstalled');
+  });
+});
+
+describe('app state', () => {
+  async function setAppStates(...appStates) {
+    appStates.forEach((appState) => services.appLifecycle.setState(appState));
+    await advanceTimers(1000);
+  }
+
+  test('a trigger during a run is ignored', async () => {
+    services.locationProvider.fixDelayMs = 1000;
+    await startAndGo();
+    await sendLink(SPOTIFY_LINK, 1000);
+    expect(services.urlOpener.openedUrls).toEqual(['citymapper://']);
+  });
+
+  test('a run is dropped when the app goes to the background', async () => {
+    services.locationProvider.fixDelayMs = 1000;
+    await startAndGo();
+    await setAppStates('inactive', 'background', 'active');
+    expect(services.urlOpener.openCalls).toEqual([]);
+  });
+
+  test('a run survives an inactive period', async () => {
+    services.locationProvider.fixDelayMs = 1000;
+    await startAndGo();
+    await setAppStates('inactive', 'active');
+    expect(services.urlOpener.openedUrls).toEqual(['citymapper://']);
+  });
+
+  describe('a link that arrives before the app is active', () => {
+    beforeEach(async () => {
+      services.appLifecycle.setState('inactive');
+      services.linkSource.initialUrl = SPOTIFY_LINK;
+      await startTestApp(services);
+    });
+
+    test('opens nothing yet', () => {
+      expect(services.urlOpener.openCalls).toEqual([]);
+    });
+
+    test('opens once the app is active', async () => {
+      await setAppStates('background', 'active');
+      expect(services.urlOpener.openedUrls).toEqual(['spotify://']);
+    });
+
+    test('is dropped after 10 s', async () => {
+      await advanceTimers(10_000);
+      await setAppStates('active');
+      expect(services.urlOpener.openCalls).toEqual([]);
+    });
+  });
+});
+
+describe('links', () => {
+  test('a link that arrives while storage loads runs afterwards', async () => {
+    services.storage.readBarrier.pause();
+    await startTestApp(services);
+    await sendLink(SPOTIFY_LINK);
+    services.storage.readBarrier.resume();
+    await advanceTimers();
+    expect(services.urlOpener.openedUrls).toEqual(['spotify://']);
+  });
+
+  test('a link opens nothing when storage is unreadable', async () => {
+    services.storage.shouldFailReads = true;
+    services.linkSource.initialUrl = 'cuehop://route';
+    await startTestApp(services);
+    expect(services.urlOpener.openCalls).toEqual([]);
+  });
+
+  test.each([
+    [1000, 5],
+    [2100, 7],
+  ])('7 links %d ms apart open %d times', async (intervalMs, expectedOpenCount) => {
+    await startTestApp(services);
+    for (let linkIndex = 0; linkIndex < 7; linkIndex += 1) {
+      await sendLink(SPOTIFY_LINK, intervalMs);
+    }
+    expect(services.urlOpener.openedUrls).toHaveLength(expectedOpenCount);
+  });
+});

@@ -1,0 +1,110 @@
+import { parseDeepLink, type DeepLink } from '../../domain/links/parseDeepLink';
+import type { Command, LastRoute } from '../../domain/model/types';
+import { settingsChanged } from '../configuration/configurationSlice';
+import { selectCommandById } from '../configuration/selectors';
+import { selectIsLoaded } from '../persistence/storageSlice';
+import type { AppThunk } from '../types';
+import { createForegroundGuard, type ForegroundGuard } from './createForegroundGuard';
+import { decideRoute } from './decideRoute';
+import { openCheckedCommand, reportFailure } from './openCommand';
+import { checkTarget } from './openTarget';
+import {
+  linkSettled,
+  runEnded,
+  runStarted,
+  selectIsLinkLoop,
+  selectIsRunning,
+  type TriggerSource,
+} from './routingSlice';
+
+/** A started open, or null when the run opens nothing. Wrapped so that awaiting a run skips it. */
+type StartedOpen = { settlement: Promise<void> } | null;
+
+function startOpen(
+  command: Command,
+  route: LastRoute | null,
+  guard: ForegroundGuard,
+): AppThunk<Promise<StartedOpen>> {
+  return async (dispatch, _getState, { urlOpener }) => {
+    if (!(await guard.waitUntilActive())) {
+      return null;
+    }
+    const targetCheck = checkTarget(urlOpener, command.url);
+    if (route) {
+      dispatch(settingsChanged({ lastRoute: { ...route, openStatus: 'pending' } }));
+    }
+    const target = await targetCheck;
+    if (!(await guard.waitUntilActive())) {
+      return null;
+    }
+    return { settlement: dispatch(openCheckedCommand(command, target, route)) };
+  };
+}
+
+function startRoute(triggerMs: number, guard: ForegroundGuard): AppThunk<Promise<StartedOpen>> {
+  return async (dispatch, getState) => {
+    const route = await dispatch(decideRoute(triggerMs));
+    const command = selectCommandById(getState(), route.commandId);
+    if (command) {
+      return dispatch(startOpen(command, route, guard));
+    }
+    if (await guard.waitUntilActive()) {
+      dispatch(settingsChanged({ lastRoute: route }));
+      const isLocationUnavailable = route.locationStatus === 'unavailable';
+      dispatch(reportFailure({ type: 'noRoute', isLocationUnavailable }));
+    }
+    return null;
+  };
+}
+
+function startRequest(
+  request: DeepLink,
+  triggerMs: number,
+  guard: ForegroundGuard,
+): AppThunk<Promise<StartedOpen>> {
+  return async (dispatch, getState) => {
+    if (request.type === 'route') {
+      return dispatch(startRoute(triggerMs, guard));
+    }
+    const command = request.type === 'open' && selectCommandById(getState(), request.commandId);
+    if (command) {
+      return dispatch(startOpen(command, null, guard));
+    }
+    dispatch(reportFailure({ type: request.type === 'open' ? 'unknownCommand' : 'invalidLink' }));
+    return null;
+  };
+}
+
+/** The one path of every trigger. Resolves when the run ends, which is when `openUrl` is called. */
+function runTrigger(request: DeepLink, source: TriggerSource): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { appLifecycle, clock }) => {
+    if (!selectIsLoaded(getState()) || selectIsRunning(getState())) {
+      return;
+    }
+    const nowMs = clock.getNowMs();
+    const guard = createForegroundGuard(appLifecycle);
+    let startedOpen: StartedOpen = null;
+    dispatch(runStarted({ source, nowMs }));
+    try {
+      if (source === 'link' && selectIsLinkLoop(getState())) {
+        dispatch(reportFailure({ type: 'loop' }));
+      } else {
+        startedOpen = await dispatch(startRequest(request, nowMs, guard));
+      }
+    } finally {
+      guard.dispose();
+      dispatch(runEnded());
+      if (source === 'link') {
+        void Promise.resolve(startedOpen?.settlement).then(() => dispatch(linkSettled()));
+      }
+    }
+  };
+}
+
+export function runGo(): AppThunk<Promise<void>> {
+  return runTrigger({ type: 'route' }, 'go');
+}
+
+export function runLink(url: string): AppThunk<Promise<void>> {
+  return runTrigger(parseDeepLink(url), 'link');
+}
