@@ -1,0 +1,28 @@
+import { CommandActionsSheet } from '../screens/home/CommandActionsSheet';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
+import { RouteResultScreen } from '../screens/routeResult/RouteResultScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { StackParamList } from '../types/navigation';
+import { backupScreens } from './backupScreens';
+import { SHEET_OPTIONS, Stack } from './stack';
+
+/** `getComponent` defers each screen's module until the screen is first shown. */
+export function AppStack({ initialRouteName }: { initialRouteName: keyof StackParamList }) {
+  return (
+    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />
+      <Stack.Screen
+        name="RouteResult"
+        getComponent={() => RouteResultScreen}
+        options={{ presentation: 'fullScreenModal' }}
+      />
+      <Stack.Group screenOptions={SHEET_OPTIONS}>
+        <Stack.Screen name="CommandActions" getComponent={() => CommandActionsSheet} />
+      </Stack.Group>
+      {backupScreens}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import { SectionHeader } from '../../components/SectionHeader';
+
+export function BackupSection() {
+  return <SectionHeader title="Backup" />;
+}

@@ -1,0 +1,3 @@
+export function useAutomaticBackup(): void {
+  return undefined;
+}

@@ -1,0 +1,15 @@
+import { TabHeader } from '../../components/Headers';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { BackupSection } from '../backup/BackupSection';
+
+export function SettingsScreen() {
+  return (
+    <Screen hasDock>
+      <TabHeader title="Settings" />
+      <ScreenScrollView hasDock>
+        <BackupSection />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
