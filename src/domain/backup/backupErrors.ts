@@ -3,6 +3,7 @@ import { MAX_FILE_SIZE_BYTES, MAX_RECORD_COUNT, MAX_TITLE_LENGTH } from '../mode
 import { RECORD_LABELS, type CollectionName } from './backupFormat';
 
 const FILE_ERROR_MESSAGES = {
+  readFailed: 'This file couldn’t be opened. If it’s in a cloud drive, download it and try again.',
   empty: 'This file is empty. Choose another backup, or export it again.',
   notJson:
     'This file isn’t valid JSON. Choose a file that Cuehop exported. If you edited it, look for a comment, an extra comma or a missing quotation mark.',

@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+import { readDocument } from '../backup/readDocument';
+import type { AppThunk } from '../types';
+import { cloudSettingsChanged, selectCloudSettings, type CloudSettings } from './cloudBackupSlice';
+
+const CLOUD_SETTINGS_KEY = 'cloudSettings';
+
+const DEFAULT_SETTINGS: CloudSettings = {
+  installationId: null,
+  isAutomatic: false,
+  latestBackup: null,
+};
+
+const cloudSettingsSchema = v.object({
+  installationId: v.nullable(v.string()),
+  isAutomatic: v.boolean(),
+  latestBackup: v.nullable(
+    v.object({
+      fileName: v.string(),
+      createdAt: v.string(),
+      installationId: v.string(),
+      fingerprint: v.number(),
+      isUploaded: v.boolean(),
+    }),
+  ),
+});
+
+/** Reads the settings once. Resolves null if the read fails, and the next call reads again. */
+export function loadCloudSettings(): AppThunk<Promise<CloudSettings | null>> {
+  return async (dispatch, getState, { persistence }) => {
+    if (!selectCloudSettings(getState())) {
+      await persistence
+        .enqueue(async ({ storage }) => {
+          const stored = await readDocument(storage, CLOUD_SETTINGS_KEY, cloudSettingsSchema);
+          // A concurrent call may have loaded and changed the settings during the read.
+          const settings = selectCloudSettings(getState()) ?? stored ?? DEFAULT_SETTINGS;
+          dispatch(cloudSettingsChanged(settings));
+        })
+        .catch(() => undefined);
+    }
+    return selectCloudSettings(getState());
+  };
+}
+
+/** Changes the loaded settings synchronously, then writes them. Resolves whether it wrote them. */
+export function saveCloudSettings(changes: Partial<CloudSettings>): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { persistence }) => {
+    const settings = selectCloudSettings(getState());
+    if (!settings) {
+      return false;
+    }
+    const nextSettings = { ...settings, ...changes };
+    dispatch(cloudSettingsChanged(nextSettings));
+    const entries = { [CLOUD_SETTINGS_KEY]: JSON.stringify(nextSettings) };
+    return persistence
+      .enqueue(({ storage }) => storage.setMany(entries))
+      .then(
+        () => true,
+        () => false,
+      );
+  };
+}
+
+/** Resolves whether the setting was stored. If it was not, the previous value is restored. */
+export function setAutomaticBackup(isAutomatic: boolean): AppThunk<Promise<boolean>> {
+  return async (dispatch) => {
+    const previousSettings = await dispatch(loadCloudSettings());
+    const isSaved = await dispatch(saveCloudSettings({ isAutomatic }));
+    if (!isSaved && previousSettings) {
+      await dispatch(saveCloudSettings({ isAutomatic: previousSettings.isAutomatic }));
+    }
+    return isSaved;
+  };
+}
