@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADII } from '../constants/theme';
+import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -16,9 +17,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, action, style }: EmptyStateProps) {
   const styles = useStyles();
+  const isCompact = useIsCompactScreen();
   return (
-    <View style={[styles.outline, style]}>
-      {illustration ? <View style={styles.illustration}>{illustration}</View> : null}
+    <View style={[styles.outline, isCompact && styles.compactOutline, style]}>
+      {illustration && !isCompact ? <View style={styles.illustration}>{illustration}</View> : null}
       <AppText role="heading" variant="rowTitle" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -39,6 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.accentText,
   },
+  compactOutline: { padding: 16 },
   illustration: { alignItems: 'center', marginBottom: 10 },
   title: { fontSize: 19 },
   button: { marginTop: 12 },

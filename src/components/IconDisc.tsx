@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
+import { setAlpha } from '../utils/colors';
 import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './tones';
 
@@ -19,7 +20,8 @@ export function IconDisc({ icon, tone = 'accent', size = 44, isBusy }: IconDiscP
       aria-hidden
       style={[
         styles.disc,
-        { width: size, height: size, borderRadius: size / 2, backgroundColor: colors[fill] },
+        { width: size, height: size, borderRadius: size / 2 },
+        { backgroundColor: colors[fill], borderColor: setAlpha(colors[text], 0.2) },
       ]}
     >
       {isBusy ? (
@@ -32,5 +34,5 @@ export function IconDisc({ icon, tone = 'accent', size = 44, isBusy }: IconDiscP
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center' },
+  disc: { alignItems: 'center', justifyContent: 'center', borderWidth: 1 },
 });

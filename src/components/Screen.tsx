@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { useNativeViews } from '../hooks/useServices';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
-import { mixColors, setAlpha } from '../utils/colors';
+import { getBackdropColor, setAlpha } from '../utils/colors';
 
 const TINT_HEIGHT = 340;
 const FADE_HEIGHT = 28;
@@ -44,7 +44,7 @@ export function Screen({ tintColor, hasDock, children }: ScreenProps) {
     <View style={[styles.screen, { paddingTop: top }]}>
       {tintColor ? (
         <LinearGradient
-          colors={[mixColors(colors.background, tintColor, isDark ? 36 : 32), colors.background]}
+          colors={[getBackdropColor(tintColor, isDark), colors.background]}
           style={styles.tint}
         />
       ) : null}

@@ -1,11 +1,12 @@
 import { CommandActionsSheet } from '../screens/home/CommandActionsSheet';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MapScreen } from '../screens/location/MapScreen';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { RouteResultScreen } from '../screens/routeResult/RouteResultScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { StackParamList } from '../types/navigation';
 import { backupScreens } from './backupScreens';
-import { SHEET_OPTIONS, Stack } from './stack';
+import { MODAL_OPTIONS, SHEET_OPTIONS, Stack } from './stack';
 
 /** `getComponent` defers each screen's module until the screen is first shown. */
 export function AppStack({ initialRouteName }: { initialRouteName: keyof StackParamList }) {
@@ -21,6 +22,9 @@ export function AppStack({ initialRouteName }: { initialRouteName: keyof StackPa
       />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
         <Stack.Screen name="CommandActions" getComponent={() => CommandActionsSheet} />
+      </Stack.Group>
+      <Stack.Group screenOptions={MODAL_OPTIONS}>
+        <Stack.Screen name="Map" getComponent={() => MapScreen} />
       </Stack.Group>
       {backupScreens}
     </Stack.Navigator>

@@ -5,6 +5,7 @@ import type {
   RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { PlaceDraft } from '../domain/model/types';
 import type { RouteFailure } from '../store/routing/routingSlice';
 import type { BackupRoutes } from './backupRoutes';
 
@@ -23,6 +24,9 @@ export type StackParamList = BackupRoutes & {
   RouteExplanation: undefined;
   LastRoute: undefined;
   Shortcuts: undefined;
+  Map: undefined;
+  Places: undefined;
+  PlacePicker: { initialPin?: Omit<PlaceDraft, 'name'> };
   AppCatalog: undefined;
   CommandEditor: { commandId?: string };
 };

@@ -11,9 +11,10 @@ export function getReadableTextColor(backgroundColor: string): string {
   return isWhiteReadable ? '#ffffff' : LIGHT_THEME.colors.textPrimary;
 }
 
-/** `percent` of `overlayColor` over `baseColor`. */
-export function mixColors(baseColor: string, overlayColor: string, percent: number): string {
-  return tinycolor.mix(baseColor, overlayColor, percent).toHexString();
+/** The hue of `color` at a fixed lightness, so that text stays readable on it for any `color`. */
+export function getBackdropColor(color: string, isDark: boolean): string {
+  const { h, s } = tinycolor(color).toHsl();
+  return tinycolor({ h, s: Math.min(s, 0.6), l: isDark ? 0.18 : 0.82 }).toHexString();
 }
 
 export function setAlpha(color: string, alpha: number): string {

@@ -1,17 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
 import { AppText } from '../../components/AppText';
 import { APP_TAGLINE } from '../../constants/app';
 import { toWallClock } from '../../domain/routing/getLocalTime';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { selectDeviceTime } from '../../store/device/deviceSlice';
-
-/** Below this screen height the clock shrinks, to leave room for the pinned grid. */
-const COMPACT_SCREEN_HEIGHT = 700;
 
 export function HomeClock() {
   const { nowMs, utcOffsetMinutes, uses24HourClock } = useAppSelector(selectDeviceTime);
-  const isCompact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
+  const isCompact = useIsCompactScreen();
   const wallClock = toWallClock(nowMs, utcOffsetMinutes);
   return (
     <View accessible style={styles.clock}>

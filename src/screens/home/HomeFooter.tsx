@@ -16,7 +16,7 @@ export function HomeFooter({ height, onHeightChange }: HomeFooterProps) {
   const { dockClearance } = useBottomInsets();
   return (
     <>
-      <BottomFade height={Math.max(height - 16, dockClearance)} />
+      <BottomFade height={Math.max(height, dockClearance)} />
       <View
         onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: dockClearance }]}

@@ -6,14 +6,20 @@ import { SCREEN_MARGIN } from '../../constants/theme';
 import type { Command } from '../../domain/model/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
-import { selectCommandById, selectPinnedCommands } from '../../store/configuration/selectors';
+import {
+  selectCommandById,
+  selectPinnedCommands,
+  selectShowLocationCard,
+} from '../../store/configuration/selectors';
 import { selectRoutePreview } from '../../store/routing/previewSelectors';
 import type { RootState } from '../../store/types';
+import { LocationCard } from '../location/LocationCard';
 import { HomeClock } from './HomeClock';
 import { HomeFooter } from './HomeFooter';
 import { PinnedEmptyState } from './PinnedEmptyState';
 import { PinnedHeader } from './PinnedHeader';
 import { PinnedTile } from './PinnedTile';
+import { usePullToRefresh } from './usePullToRefresh';
 
 /** Rows that fill the tallest iPhone below the clock. */
 const INITIAL_ROW_COUNT = 6;
@@ -28,9 +34,11 @@ function renderTile({ item }: ListRenderItemInfo<Command>) {
 }
 
 function ListHeader() {
+  const showLocationCard = useAppSelector(selectShowLocationCard);
   return (
     <>
       <HomeClock />
+      {showLocationCard && <LocationCard />}
       <PinnedHeader />
     </>
   );
@@ -40,6 +48,7 @@ export function HomeScreen() {
   const { colors } = useTheme();
   const pinnedCommands = useAppSelector(selectPinnedCommands);
   const targetColor = useAppSelector(selectTargetColor);
+  const refreshControl = usePullToRefresh();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -52,6 +61,7 @@ export function HomeScreen() {
         renderItem={renderTile}
         ListHeaderComponent={ListHeader}
         ListEmptyComponent={PinnedEmptyState}
+        refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{
           paddingHorizontal: SCREEN_MARGIN,

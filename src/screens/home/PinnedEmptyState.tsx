@@ -16,7 +16,7 @@ export function PinnedEmptyState() {
       <EmptyState
         illustration={<IconDisc icon="pin-outline" />}
         title="Nothing pinned yet"
-        message="Pin the commands you use most to open them from here."
+        message="Keep the commands you use most right here."
         action={{ label: 'Choose what to pin', onPress: () => navigation.navigate('CommandsTab') }}
       />
     );

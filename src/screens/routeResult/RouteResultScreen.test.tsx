@@ -49,7 +49,7 @@ test('"Open Settings" selects the Settings tab', async () => {
 });
 
 test.each([
-  ['cuehop://launch', 'Cuehop doesn’t know this link'],
+  ['cuehop://launch', 'Link not recognised'],
   [`cuehop://open?command=${buildId()}`, 'Command not found'],
 ])('the cold link %s shows "%s"', async (initialUrl, expectedTitle) => {
   const services = createTestServices();
@@ -72,5 +72,5 @@ test('a later successful run closes the result screen', async () => {
   services.linkSource.initialUrl = 'cuehop://launch';
   await renderApp(services);
   await runAndAdvance(() => services.linkSource.emit('cuehop://route'), 500);
-  expect(screen.queryByText('Cuehop doesn’t know this link')).toBeNull();
+  expect(screen.queryByText('Link not recognised')).toBeNull();
 });

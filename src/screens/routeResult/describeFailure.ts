@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/Icon';
-import { buildCommandLink, ROUTE_LINK } from '../../domain/links/deepLinks';
+import { ROUTE_LINK } from '../../domain/links/deepLinks';
 import type { Command, Scene } from '../../domain/model/types';
 import type { RouteFailure, TargetFailure } from '../../store/routing/routingSlice';
 import { quoteName } from '../../utils/formatText';
@@ -56,8 +56,8 @@ export function describeFailure(
     case 'invalidLink':
       return {
         icon: 'link-variant-off',
-        title: 'Cuehop doesn’t know this link',
-        message: `Use ${ROUTE_LINK} for the best match, or ${buildCommandLink('')} and a command’s id.`,
+        title: 'Link not recognised',
+        message: `Check your shortcut for a typo. Cuehop opens ${ROUTE_LINK} and each command’s own link.`,
       };
     case 'unknownCommand':
       return {

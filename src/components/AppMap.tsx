@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useAppSelector } from '../hooks/useAppStore';
+import { useNativeViews } from '../hooks/useServices';
+import type { MapViewProps } from '../services/nativeViews';
+import { selectMapDatum } from '../store/location/positionSelectors';
+
+/** A `MapView` whose props and callbacks are in WGS-84. */
+export function AppMap({ region, marker, onLongPress, onRegionChange, ...mapProps }: MapViewProps) {
+  const { MapView } = useNativeViews();
+  const { convertToMap, convertFromMap } = useAppSelector(selectMapDatum);
+  const mapRegion = useMemo(
+    () => ({ ...region, center: convertToMap(region.center) }),
+    [convertToMap, region],
+  );
+  const mapMarker = useMemo(
+    () => marker && { ...marker, coordinate: convertToMap(marker.coordinate) },
+    [convertToMap, marker],
+  );
+  return (
+    <MapView
+      {...mapProps}
+      region={mapRegion}
+      marker={mapMarker}
+      onLongPress={onLongPress && ((coordinate) => onLongPress(convertFromMap(coordinate)))}
+      onRegionChange={
+        onRegionChange &&
+        (({ center, spanM }) => onRegionChange({ center: convertFromMap(center), spanM }))
+      }
+    />
+  );
+}

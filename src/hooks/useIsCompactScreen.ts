@@ -1,0 +1,8 @@
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+const COMPACT_SCREEN_HEIGHT = 700;
+
+/** True on iPhones with a Home button, where decoration gives way to content. */
+export function useIsCompactScreen(): boolean {
+  return useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
+}

@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectIsAppActive } from '../../store/device/deviceSlice';
+import { selectPermission } from '../../store/location/locationSlice';
+import { selectIsLinkPending } from '../../store/routing/routingSlice';
+import { NoFixCard } from './NoFixCard';
+import { PermissionCard } from './PermissionCard';
+import { PositionCard } from './PositionCard';
+import { selectPositionSummary } from './selectPositionSummary';
+import { useFixAddress } from './useFixAddress';
+import { useRefreshPosition } from './useRefreshPosition';
+
+function CardContent({ isVisible }: { isVisible: boolean }) {
+  const permission = useAppSelector(selectPermission) ?? 'undetermined';
+  const summary = useAppSelector(selectPositionSummary);
+  if (permission !== 'granted') {
+    return <PermissionCard permission={permission} />;
+  }
+  return summary ? <PositionCard summary={summary} isVisible={isVisible} /> : <NoFixCard />;
+}
+
+export function LocationCard() {
+  const refreshPosition = useRefreshPosition();
+  const isFocused = useIsFocused();
+  // While a link opens its target the user is only passing through: no GPS, geocoder or map.
+  const isAppInUse = useAppSelector(
+    (state) => selectIsAppActive(state) && !selectIsLinkPending(state),
+  );
+  const isVisible = isFocused && isAppInUse;
+  useFixAddress(isVisible);
+
+  useEffect(() => {
+    if (isVisible) {
+      void refreshPosition();
+    }
+  }, [isVisible, refreshPosition]);
+
+  return (
+    <View testID="location-card" style={styles.container}>
+      <CardContent isVisible={isVisible} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginTop: 18 },
+});
