@@ -10,7 +10,7 @@ import {
 } from './cloudBackupSlice';
 import { hasCloudErrorCode } from './hasCloudErrorCode';
 import { pollUntil } from './pollUntil';
-import { saveCloudSettings } from './settingsThunks';
+import { loadCloudSettings, saveCloudSettings } from './settingsThunks';
 
 const UPLOAD_POLL_INTERVAL_MS = 2000;
 
@@ -37,7 +37,7 @@ async function pruneBackups(cloudBackup: CloudBackup, uploadedFile: CloudFile): 
 /** Checks the pending upload, if any. Only a completed upload moves `lastBackupAt` and prunes. */
 export function refreshUploadStatus(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { cloudBackup }) => {
-    const latestBackup = selectLatestBackup(getState());
+    const latestBackup = (await dispatch(loadCloudSettings()))?.latestBackup;
     if (!latestBackup || latestBackup.isUploaded) {
       return;
     }
