@@ -62,7 +62,7 @@ export function BackupSection() {
         <ListRow
           icon="export-variant"
           title="Export file"
-          subtitle="Holds your saved places, so share it with care"
+          subtitle="Includes your saved places"
           hasChevron
           onPress={() => void exportFile()}
         />

@@ -8,6 +8,7 @@ import {
   runAndAdvance,
 } from '../../../dev/testing/renderApp';
 import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { configurationReplaced } from '../../store/configuration/configurationSlice';
 import { selectConfiguration } from '../../store/configuration/selectors';
 
 const BACKUP_BUTTON_NAME = 'Back up to iCloud now';
@@ -32,6 +33,15 @@ test('shows the last backup time', async () => {
   await openSettings();
 
   await pressButton(BACKUP_BUTTON_NAME);
+
+  expect(getBackupButton()).toHaveTextContent(/Last backup today, 08:42/);
+});
+
+test('keeps the last backup time after the local data is reset', async () => {
+  await openSettings();
+  await pressButton(BACKUP_BUTTON_NAME);
+
+  await runAndAdvance(() => store.dispatch(configurationReplaced(buildConfiguration())));
 
   expect(getBackupButton()).toHaveTextContent(/Last backup today, 08:42/);
 });

@@ -52,8 +52,10 @@ function useStatusText(): string {
   if (latestBackup && !latestBackup.isUploaded && !uploadFailure) {
     return `Saved ${formatRelativeDateTime(latestBackup.createdAt, nowMs)} · waiting to upload`;
   }
-  return lastBackupAt
-    ? `Last backup ${formatRelativeDateTime(lastBackupAt, nowMs)}`
+  // A recovery resets `lastBackupAt`, but not the iCloud settings.
+  const uploadedAt = latestBackup?.isUploaded ? latestBackup.createdAt : lastBackupAt;
+  return uploadedAt
+    ? `Last backup ${formatRelativeDateTime(uploadedAt, nowMs)}`
     : 'No backup from this iPhone yet';
 }
 

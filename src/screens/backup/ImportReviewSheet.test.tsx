@@ -76,7 +76,7 @@ describe('the review', () => {
     const scenes = ['First', 'Second', 'Third'].map((name) => buildScene({ name }));
     await openReview(local, buildConfiguration({ scenes }));
 
-    await pressButton('See what changes');
+    await pressButton('3 warnings');
 
     expect(screen.getByText(/“Third” will be switched off: its command/)).toBeOnTheScreen();
   });
@@ -143,7 +143,7 @@ describe('confirming', () => {
 
     expect(screen.queryByText('Import this backup?')).not.toBeOnTheScreen();
     expect(
-      screen.getByText('Backup imported · 2 added, 1 updated · 1 scene switched off'),
+      screen.getByText('Backup imported: 2 added, 1 updated, 1 scene switched off'),
     ).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { SheetHeader } from '../../components/Headers';
 import { ListGroup } from '../../components/ListGroup';
@@ -56,7 +57,6 @@ export function ImportReviewSheet({ route }: ScreenProps<'ImportReview'>) {
   const plan = plans[mode];
   const { changes } = plan;
   const warnings = [...plan.warnings, ...route.params.warnings];
-  const hiddenWarningCount = warnings.length - MAX_VISIBLE_WARNING_COUNT;
   const { title, dateLabel } = HEADINGS[source];
 
   return (
@@ -69,22 +69,20 @@ export function ImportReviewSheet({ route }: ScreenProps<'ImportReview'>) {
           <ListRow
             icon="format-list-bulleted"
             title="See what changes"
-            subtitle={canMerge ? undefined : describePlan(plan)}
+            subtitle={source === 'undo' ? describePlan(plan) : undefined}
+            trailing={
+              warnings.length > MAX_VISIBLE_WARNING_COUNT && (
+                <Badge label={formatCount(warnings.length, 'warning')} tone="warning" />
+              )
+            }
             hasChevron
             isDisabled={countChanges(changes) + warnings.length === 0}
             onPress={() => navigation.navigate('ImportChanges', { changes, warnings })}
           />
         </ListGroup>
-        {warnings.length > 0 && (
-          <Notice
-            message={[
-              ...warnings.slice(0, MAX_VISIBLE_WARNING_COUNT).map(describeWarning),
-              ...(hiddenWarningCount > 0
-                ? [`${formatCount(hiddenWarningCount, 'more warning')} under “See what changes”.`]
-                : []),
-            ].join('\n')}
-          />
-        )}
+        {warnings.slice(0, MAX_VISIBLE_WARNING_COUNT).map((warning, index) => (
+          <Notice key={index} message={describeWarning(warning)} />
+        ))}
         <Button
           label={canMerge ? MODE_LABELS[mode] : 'Restore this setup'}
           variant={canMerge && changes.removed.length > 0 ? 'danger' : 'primary'}

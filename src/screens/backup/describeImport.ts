@@ -1,10 +1,10 @@
 import { RECORD_LABELS } from '../../domain/backup/backupFormat';
-import { countChanges, type ConfigurationChanges } from '../../domain/backup/diffConfigurations';
+import { countChanges } from '../../domain/backup/diffConfigurations';
 import type { ImportWarning } from '../../domain/backup/importWarning';
 import type { ImportPlan } from '../../domain/backup/planImport';
 import { MAX_RECORD_COUNT } from '../../domain/model/limits';
 import type { ImportSource } from '../../store/backup/backupSlice';
-import { formatCount, formatList, joinDetails, quoteName } from '../../utils/formatText';
+import { capitalizeText, formatCount, formatList, quoteName } from '../../utils/formatText';
 
 const RESULT_TITLES: Record<ImportSource, string> = {
   file: 'Backup imported',
@@ -13,7 +13,11 @@ const RESULT_TITLES: Record<ImportSource, string> = {
 };
 
 function formatAmount(records: unknown[]): string {
-  return records.length === 0 ? 'nothing' : records.length.toLocaleString('en-GB');
+  return records.length.toLocaleString('en-GB');
+}
+
+function joinClauses(...clauses: (string | false)[]): string {
+  return clauses.filter(Boolean).join(', ');
 }
 
 /** "Adds 3, updates 2, removes nothing". */
@@ -26,10 +30,14 @@ export function describePlan({ changes, overLimitCollection }: ImportPlan): stri
     return 'Changes nothing on this iPhone';
   }
   const { added, updated, removed, settings } = changes;
-  const recordText = `Adds ${formatAmount(added)}, updates ${formatAmount(updated)}, removes ${formatAmount(removed)}`;
-  return settings.length === 0
-    ? recordText
-    : `${recordText}, changes ${formatCount(settings.length, 'setting')}`;
+  return capitalizeText(
+    joinClauses(
+      added.length > 0 && `adds ${formatAmount(added)}`,
+      updated.length > 0 && `updates ${formatAmount(updated)}`,
+      settings.length > 0 && `changes ${formatCount(settings.length, 'setting')}`,
+      `removes ${removed.length > 0 ? formatAmount(removed) : 'nothing'}`,
+    ),
+  );
 }
 
 export function describeWarning(warning: ImportWarning): string {
@@ -45,22 +53,18 @@ export function describeWarning(warning: ImportWarning): string {
   }
 }
 
-function describeAppliedChanges(changes: ConfigurationChanges): string {
-  return (['added', 'updated', 'removed'] as const)
-    .filter((type) => changes[type].length > 0)
-    .map((type) => `${formatAmount(changes[type])} ${type}`)
-    .join(', ');
-}
-
-/** "Backup imported · 3 added, 2 updated · 1 scene switched off". */
+/** "Backup imported: 3 added, 2 updated, 1 scene switched off". */
 export function describeResult(source: ImportSource, { changes, warnings }: ImportPlan): string {
   if (countChanges(changes) === 0) {
     return 'Nothing needed changing';
   }
   const disabledCount = warnings.filter(({ type }) => type === 'danglingScene').length;
-  return joinDetails(
-    RESULT_TITLES[source],
-    describeAppliedChanges(changes),
+  const { added, updated, removed } = changes;
+  const details = joinClauses(
+    added.length > 0 && `${formatAmount(added)} added`,
+    updated.length > 0 && `${formatAmount(updated)} updated`,
+    removed.length > 0 && `${formatAmount(removed)} removed`,
     disabledCount > 0 && `${formatCount(disabledCount, 'scene')} switched off`,
   );
+  return details ? `${RESULT_TITLES[source]}: ${details}` : RESULT_TITLES[source];
 }
