@@ -34,8 +34,8 @@ export function describePlan({ changes, overLimitCollection }: ImportPlan): stri
     joinClauses(
       added.length > 0 && `adds ${formatAmount(added)}`,
       updated.length > 0 && `updates ${formatAmount(updated)}`,
-      settings.length > 0 && `changes ${formatCount(settings.length, 'setting')}`,
       `removes ${removed.length > 0 ? formatAmount(removed) : 'nothing'}`,
+      settings.length > 0 && `changes ${formatCount(settings.length, 'setting')}`,
     ),
   );
 }
