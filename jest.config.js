@@ -4,6 +4,7 @@ const untranspiledPackages = [
   '@react-navigation',
   '@gorhom',
   '@reduxjs',
+  'emoji-regex',
   'immer',
   'react-redux',
   'react-error-boundary',
@@ -19,6 +20,8 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/build/'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+  // The preset's pattern leaves out .mjs, which is all that emoji-regex ships.
+  transform: { '\\.mjs$': 'babel-jest' },
   fakeTimers: { enableGlobally: true },
   // The first screen test of a worker transpiles the navigator and every screen it opens.
   testTimeout: 120_000,

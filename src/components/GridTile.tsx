@@ -7,12 +7,13 @@ export const GRID_COLUMN_COUNT = 4;
 
 interface GridTileProps extends AccessibilityProps {
   command: TileAppearance;
+  labelLineCount?: number;
   onPress: () => void;
   onLongPress?: () => void;
 }
 
 /** One cell of a four-column grid. */
-export function GridTile({ command, ...pressableProps }: GridTileProps) {
+export function GridTile({ command, labelLineCount = 1, ...pressableProps }: GridTileProps) {
   return (
     <SpringPressable
       aria-label={command.title}
@@ -22,7 +23,12 @@ export function GridTile({ command, ...pressableProps }: GridTileProps) {
       style={styles.cell}
     >
       <CommandTile command={command} />
-      <AppText variant="tileLabel" numberOfLines={1} maxFontSizeMultiplier={1.5} isCentered>
+      <AppText
+        variant="tileLabel"
+        numberOfLines={labelLineCount}
+        maxFontSizeMultiplier={1.5}
+        isCentered
+      >
         {command.title}
       </AppText>
     </SpringPressable>

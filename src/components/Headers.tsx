@@ -31,10 +31,12 @@ export function TabHeader({ title, action }: HeaderProps) {
 interface StackHeaderProps extends HeaderProps {
   /** Shows "Cancel" in place of "Back". */
   isEditor?: boolean;
+  /** Defaults to leaving the screen. */
+  onBack?: () => void;
 }
 
 /** The header of a pushed screen. */
-export function StackHeader({ title, action, isEditor }: StackHeaderProps) {
+export function StackHeader({ title, action, isEditor, onBack }: StackHeaderProps) {
   const navigation = useStackNavigation();
   return (
     <View style={styles.bar}>
@@ -42,7 +44,7 @@ export function StackHeader({ title, action, isEditor }: StackHeaderProps) {
         <IconButton
           icon={isEditor ? 'close' : 'chevron-left'}
           label={isEditor ? 'Cancel' : 'Back'}
-          onPress={() => navigation.goBack()}
+          onPress={onBack ?? (() => navigation.goBack())}
         />
       </View>
       <AppText

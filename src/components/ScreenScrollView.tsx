@@ -9,6 +9,9 @@ export const KEYBOARD_SCROLL_PROPS = {
   keyboardShouldPersistTaps: 'handled',
 } as const;
 
+/** Mounts about one screenful of rows at first, and keeps two more on each side. */
+export const LIST_WINDOW_PROPS = { initialNumToRender: 12, windowSize: 5 } as const;
+
 /** The content padding of a list or scroll view that fills a screen. */
 export function useContentStyle(hasDock: boolean): ViewStyle {
   const { dockClearance, contentPadding } = useBottomInsets();

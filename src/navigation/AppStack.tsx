@@ -1,3 +1,7 @@
+import { AppCatalogScreen } from '../screens/commands/catalog/AppCatalogScreen';
+import { CommandPickerScreen } from '../screens/commands/CommandPickerScreen';
+import { CommandsScreen } from '../screens/commands/CommandsScreen';
+import { CommandEditorScreen } from '../screens/commands/editor/CommandEditorScreen';
 import { CommandActionsSheet } from '../screens/home/CommandActionsSheet';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MapScreen } from '../screens/location/MapScreen';
@@ -13,6 +17,8 @@ export function AppStack({ initialRouteName }: { initialRouteName: keyof StackPa
   return (
     <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+      <Stack.Screen name="Commands" getComponent={() => CommandsScreen} />
+      <Stack.Screen name="CommandEditor" getComponent={() => CommandEditorScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />
       <Stack.Screen
@@ -24,6 +30,8 @@ export function AppStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="CommandActions" getComponent={() => CommandActionsSheet} />
       </Stack.Group>
       <Stack.Group screenOptions={MODAL_OPTIONS}>
+        <Stack.Screen name="AppCatalog" getComponent={() => AppCatalogScreen} />
+        <Stack.Screen name="CommandPicker" getComponent={() => CommandPickerScreen} />
         <Stack.Screen name="Map" getComponent={() => MapScreen} />
       </Stack.Group>
       {backupScreens}

@@ -3,6 +3,7 @@ import { backupSlice } from './backup/backupSlice';
 import { cloudBackupSlice } from './cloudBackup/cloudBackupSlice';
 import { configurationSlice } from './configuration/configurationSlice';
 import { deviceSlice } from './device/deviceSlice';
+import { installedAppsSlice } from './device/installedAppsSlice';
 import { addressSlice } from './location/addressSlice';
 import { locationSlice } from './location/locationSlice';
 import { storageSlice } from './persistence/storageSlice';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   cloudBackupSlice,
   configurationSlice,
   deviceSlice,
+  installedAppsSlice,
   locationSlice,
   routingSlice,
   storageSlice,

@@ -5,30 +5,56 @@ import type {
   RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { PlaceDraft } from '../domain/model/types';
+import type { CommandTemplate } from '../constants/appCatalog';
+import type { PlaceDraft, SceneDraft } from '../domain/model/types';
 import type { RouteFailure } from '../store/routing/routingSlice';
 import type { BackupRoutes } from './backupRoutes';
 
 export type TabName = 'HomeTab' | 'ScenesTab' | 'CommandsTab' | 'SettingsTab';
 export type TabParamList = Record<TabName, NavigatorScreenParams<StackParamList> | undefined>;
 
+/** What a picked or newly created command becomes: the default, or the open scene's target. */
+export type CommandAssignment = 'default' | 'scene';
+
 /** Every tab's stack has every screen, so an editor opens over the tab that asked for it. */
 export type StackParamList = BackupRoutes & {
   Home: undefined;
-  Scenes: undefined;
-  Commands: undefined;
-  Settings: undefined;
-  Recovery: undefined;
   CommandActions: { commandId: string };
-  RouteResult: { failure: RouteFailure };
   RouteExplanation: undefined;
   LastRoute: undefined;
-  Shortcuts: undefined;
+  RouteResult: { failure: RouteFailure };
   Map: undefined;
+  Recovery: undefined;
+
+  Commands: undefined;
+  /** With `returnsToEditor` the choice goes back to the open editor; otherwise it opens one. */
+  AppCatalog: { returnsToEditor?: boolean; assignment?: CommandAssignment } | undefined;
+  CommandEditor: {
+    commandId?: string;
+    template?: CommandTemplate;
+    assignment?: CommandAssignment;
+    pickedValues?: CommandTemplate;
+  };
+  CommandPicker: { assignment: CommandAssignment; selectedCommandId: string | null };
+
+  Scenes: undefined;
+  SceneEditor: {
+    sceneId?: string;
+    template?: Partial<SceneDraft>;
+    pickedValues?: Partial<SceneDraft>;
+  };
+  Week: undefined;
+
+  Settings: undefined;
+  Shortcuts: undefined;
   Places: undefined;
-  PlacePicker: { initialPin?: Omit<PlaceDraft, 'name'> };
-  AppCatalog: undefined;
-  CommandEditor: { commandId?: string };
+  PlacePicker: {
+    /** The place to rename, move or delete. Without it, Save creates a place. */
+    placeId?: string;
+    initialPin?: Omit<PlaceDraft, 'name'>;
+    /** Set when the open scene editor asked for a place. */
+    scene?: Pick<SceneDraft, 'placeId' | 'radiusM'>;
+  };
 };
 
 export type StackNavigation = CompositeNavigationProp<

@@ -1,6 +1,10 @@
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-GB');
+}
+
 /** "1 scene", "1,000 scenes". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${count.toLocaleString('en-GB')} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${formatNumber(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
 /** "A", "A and B", "A, B and C". */

@@ -14,6 +14,7 @@ import { settingsChanged } from '../../store/configuration/configurationSlice';
 import { selectPlaces, selectShowLocationCard } from '../../store/configuration/selectors';
 import { selectIsPrecise, selectPermission } from '../../store/location/locationSlice';
 import { promptIfUndetermined } from '../../store/location/locationThunks';
+import { formatNumber } from '../../utils/formatText';
 
 const PERMISSION_BADGES: Record<LocationPermission, { label: string; tone: Tone }> = {
   undetermined: { label: 'Not asked yet', tone: 'neutral' },
@@ -67,7 +68,7 @@ export function LocationSection() {
           title="Places"
           trailing={
             <AppText variant="secondary" color="textSecondary">
-              {placeCount.toLocaleString('en-GB')}
+              {formatNumber(placeCount)}
             </AppText>
           }
           hasChevron

@@ -1,14 +1,22 @@
+import { parse } from 'valibot';
+import { findUsage, isUnused } from '../../domain/model/findUsage';
+import { hasChanges } from '../../domain/model/hasChanges';
 import { commandDraftSchema } from '../../domain/model/recordSchemas';
 import type { CommandDraft } from '../../domain/model/types';
 import type { AppThunk } from '../types';
-import { commandsSaved } from './configurationSlice';
-import { createRecordMetadata, hasChanges, normalizeDraft, updateRecord } from './saveDraft';
-import { selectCommandById, selectCommands, selectOrderedCommands } from './selectors';
+import { commandsSaved, recordDeleted } from './configurationSlice';
+import { createRecordMetadata, updateRecord } from './recordMetadata';
+import {
+  selectCommandById,
+  selectCommands,
+  selectConfiguration,
+  selectOrderedCommands,
+} from './selectors';
 
 /** Updates the command `commandId`, or adds one. Returns its id, or null at the record limit. */
 export function saveCommand(draft: CommandDraft, commandId?: string): AppThunk<string | null> {
   return (dispatch, getState, services) => {
-    const fields = normalizeDraft(commandDraftSchema, draft);
+    const fields = parse(commandDraftSchema, draft);
     const command = selectCommandById(getState(), commandId);
     if (command) {
       if (hasChanges(command, fields)) {
@@ -54,5 +62,14 @@ export function moveCommand(commandId: string, toIndex: number): AppThunk {
       return command.homeOrder === homeOrder ? [] : updateRecord(command, { homeOrder }, services);
     });
     dispatch(commandsSaved(changedCommands));
+  };
+}
+
+/** Does nothing while a scene or the default uses the command. */
+export function deleteCommand(commandId: string): AppThunk {
+  return (dispatch, getState) => {
+    if (isUnused(findUsage(selectConfiguration(getState()), 'commandId', commandId))) {
+      dispatch(recordDeleted({ collection: 'commands', id: commandId }));
+    }
   };
 }

@@ -31,6 +31,11 @@ export const selectPinnedCommands = createSelector([selectCommands], (commands) 
   commands.filter((command) => command.pinned).sort(compareCommands),
 );
 
+export const selectSortedPlaces = createSelector([selectPlaces], (places) => {
+  const collator = new Intl.Collator();
+  return [...places].sort((first, second) => collator.compare(first.name, second.name));
+});
+
 export const selectRankedScenes = createSelector([selectScenes], (scenes) =>
   [...scenes].sort(compareScenes),
 );

@@ -1,0 +1,32 @@
+import { clickButton, getButton, openTab } from './support/controls';
+import { dragTo } from './support/gestures';
+import { expectOpenedUrls, openPreview } from './support/preview';
+import { expect, test } from './support/test';
+
+async function addFirstCommand(page) {
+  await openPreview(page, { dataset: 'empty' });
+  await clickButton(page, 'Add your first command');
+  await clickButton(page, 'Spotify');
+  await clickButton(page, 'Save');
+}
+
+test('a fresh install opens its first pinned command', async ({ page }) => {
+  await addFirstCommand(page);
+  await clickButton(page, 'Spotify');
+  await expectOpenedUrls(page, ['spotify://']);
+});
+
+test('a dragged command keeps its position after a reload', async ({ page }) => {
+  await addFirstCommand(page);
+  await openTab(page, 'Commands');
+  await clickButton(page, 'New command');
+  await clickButton(page, 'Slack');
+  await clickButton(page, 'Save');
+
+  const handles = page.getByTestId('drag-handle');
+  await dragTo(handles.nth(0), handles.nth(1));
+  await expect(page.getByRole('switch').first()).toHaveAccessibleName('Pin Slack to Home');
+  await page.reload();
+
+  await expect(getButton(page, /^(Slack|Spotify)$/)).toHaveText([/Slack/, /Spotify/]);
+});

@@ -1,0 +1,40 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useServices } from './useServices';
+import { useStackNavigation } from './useStackNavigation';
+
+export interface DiscardGuard {
+  setIsDirty: (isDirty: boolean) => void;
+  /** Call it before leaving after a save or a deletion. */
+  allowExit: () => void;
+}
+
+/** Asks before a screen with unsaved changes is removed, by a button or by the back swipe. */
+export function useDiscardGuard(): DiscardGuard {
+  const navigation = useStackNavigation();
+  const { dialogs } = useServices();
+  const [isDirty, setIsDirty] = useState(false);
+  const isExitAllowed = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isExitAllowed.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    void dialogs
+      .confirm({
+        title: 'Discard your changes?',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      })
+      .then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  return {
+    setIsDirty,
+    allowExit() {
+      isExitAllowed.current = true;
+    },
+  };
+}

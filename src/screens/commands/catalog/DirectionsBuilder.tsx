@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconDisc } from '../../../components/IconDisc';
+import { ListGroupItem } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { LIST_WINDOW_PROPS, useContentStyle } from '../../../components/ScreenScrollView';
+import { COMMAND_COLORS } from '../../../constants/theme';
+import { buildDirectionsUrl, type TravelMode } from '../../../domain/links/buildUrls';
+import type { Place } from '../../../domain/model/types';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { selectSortedPlaces } from '../../../store/configuration/selectors';
+import { selectMapDatum } from '../../../store/location/positionSelectors';
+import { formatCoordinate } from '../../../utils/formatLocation';
+import { BuilderLayout, OptionChips, toCommandTitle, type BuilderFormProps } from './BuilderLayout';
+
+const TRAVEL_MODE_ICONS: Record<TravelMode, string> = {
+  Transit: '🚇',
+  Driving: '🚗',
+  Walking: '🚶',
+};
+
+export function DirectionsBuilder({ onBack, onBuild }: BuilderFormProps) {
+  const contentStyle = useContentStyle(false);
+  const places = useAppSelector(selectSortedPlaces);
+  const { convertToMap } = useAppSelector(selectMapDatum);
+  const [travelMode, setTravelMode] = useState<TravelMode>('Transit');
+
+  function buildCommand(place: Place) {
+    onBuild({
+      title: toCommandTitle(`To ${place.name}`),
+      url: buildDirectionsUrl(convertToMap(place), travelMode),
+      icon: TRAVEL_MODE_ICONS[travelMode],
+      color: COMMAND_COLORS.teal,
+    });
+  }
+
+  function renderRow({ item, index }: ListRenderItemInfo<Place>) {
+    return (
+      <ListGroupItem isFirst={index === 0} isLast={index === places.length - 1}>
+        <ListRow
+          icon="map-marker-outline"
+          title={item.name}
+          isTitleProminent
+          subtitle={item.address ?? formatCoordinate(item)}
+          subtitleLineCount={1}
+          hasChevron
+          onPress={() => buildCommand(item)}
+        />
+      </ListGroupItem>
+    );
+  }
+
+  return (
+    <BuilderLayout title="Directions to a place" onBack={onBack}>
+      <FlatList
+        {...LIST_WINDOW_PROPS}
+        data={places}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          places.length > 0 ? (
+            <OptionChips
+              options={['Transit', 'Driving', 'Walking']}
+              selectedOption={travelMode}
+              onSelect={setTravelMode}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<IconDisc icon="map-marker-outline" />}
+            title="No saved places yet"
+            message="Add one in Settings, under Places. It will appear here as a destination."
+          />
+        }
+        contentContainerStyle={contentStyle}
+      />
+    </BuilderLayout>
+  );
+}

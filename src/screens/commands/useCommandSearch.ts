@@ -1,0 +1,14 @@
+import { useMemo, useState } from 'react';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectOrderedCommands } from '../../store/configuration/selectors';
+import { filterByQuery } from '../../utils/filterByQuery';
+
+export function useCommandSearch() {
+  const [query, setQuery] = useState('');
+  const commands = useAppSelector(selectOrderedCommands);
+  const matchingCommands = useMemo(
+    () => filterByQuery(commands, query, ({ title, url }) => `${title} ${url}`),
+    [commands, query],
+  );
+  return { query, setQuery, isSearching: query.trim() !== '', commands, matchingCommands };
+}
