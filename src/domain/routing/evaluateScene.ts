@@ -41,6 +41,11 @@ export function evaluateSchedule(scene: Scene, localTime: LocalTime): ScheduleSt
   return hasEnded ? 'ended' : 'matches';
 }
 
+/** Whether the scene's schedule matches at some minute of `weekday`. */
+export function isScheduledOn(scene: Scene, weekday: number): boolean {
+  return evaluateSchedule(scene, { weekday, minuteOfDay: scene.startMinute ?? 0 }) === 'matches';
+}
+
 export function isWithinRadius(distanceM: number, radiusM: number, accuracyM: number): boolean {
   return distanceM <= radiusM + Math.min(accuracyM, MAX_ACCURACY_ALLOWANCE_M);
 }

@@ -1,0 +1,11 @@
+import type { Scene } from '../model/types';
+import { evaluatePlace, type Position } from './evaluateScene';
+import type { RoutingRules } from './resolveRoute';
+
+/** The scenes whose place condition holds at `position`. Null stands for away from every place. */
+export function filterScenesByPlace(
+  { scenes, places }: RoutingRules,
+  position: Position | null,
+): Scene[] {
+  return scenes.filter((scene) => evaluatePlace(scene, places, position).matchStatus === 'matches');
+}
