@@ -1,14 +1,9 @@
-import { parseBackup } from '../../src/domain/backup/parseBackup';
 import { serializeConfiguration } from '../../src/store/persistence/documents';
 import { startApp } from '../../src/store/startApp';
-import commuterBackup from '../data/commuter-backup.json';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { FakeStorage } from '../fakes/fakeStorage';
 
-export function getCommuterConfiguration() {
-  const { commands, places, scenes, settings } = parseBackup(JSON.stringify(commuterBackup)).backup;
-  return { commands, places, scenes, settings };
-}
+export { getCommuterConfiguration } from './getCommuterConfiguration';
 
 /** Fake services whose storage holds `configuration`. Omit it for a fresh install. */
 export function createTestServices(configuration, overrides = {}) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADII } from '../constants/theme';
-import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
+
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -12,12 +12,21 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Leaves out the illustration. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function EmptyState({ illustration, title, message, action, style }: EmptyStateProps) {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  isCompact,
+  style,
+}: EmptyStateProps) {
   const styles = useStyles();
-  const isCompact = useIsCompactScreen();
+
   return (
     <View style={[styles.outline, isCompact && styles.compactOutline, style]}>
       {illustration && !isCompact ? <View style={styles.illustration}>{illustration}</View> : null}

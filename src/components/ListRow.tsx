@@ -127,7 +127,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   contentBeforeAccessory: { paddingRight: 8 },
   text: { flex: 1, gap: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
   title: { flexShrink: 1 },
   accessory: { flexDirection: 'row', alignItems: 'center', paddingRight: CARD_PADDING },
 }));

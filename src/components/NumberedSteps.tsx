@@ -1,12 +1,12 @@
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { CARD_PADDING, RADII } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 
-export function NumberedSteps({ steps }: { steps: string[] }) {
+export function NumberedSteps({ steps, style }: { steps: string[]; style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   return (
-    <View style={styles.steps}>
+    <View style={[styles.steps, style]}>
       {steps.map((step, index) => (
         <View key={step} accessible style={styles.step}>
           <View style={styles.number}>

@@ -12,7 +12,8 @@ export function Toggle({ label, value, onChange }: ToggleProps) {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Unlike View, Switch does not translate the aria-* props for iOS.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colors.track, true: colors.accent }}

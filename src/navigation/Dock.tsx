@@ -29,7 +29,7 @@ export function Dock({ state, navigation }: BottomTabBarProps) {
 
   return (
     <View role="tablist" style={[styles.dock, { bottom: floatingBarOffset }]}>
-      {TABS.map(({ name, rootRouteName: label, icon, selectedIcon }) => {
+      {TABS.map(({ name, rootRouteName: label, icon, selectedIcon }, index) => {
         const isSelected = name === selectedRoute?.name;
         const color = isSelected ? 'accentText' : 'textSecondary';
         return (
@@ -38,6 +38,8 @@ export function Dock({ state, navigation }: BottomTabBarProps) {
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
+            // iOS has no trait for the role "tab".
+            accessibilityHint={`Tab ${index + 1} of ${TABS.length}`}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             allowsRapidPresses

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Form, useFormState } from 'react-final-form';
+import { Form, useForm, useFormState } from 'react-final-form';
 import { flatten, safeParse, type GenericSchema } from 'valibot';
 import { hasChanges } from '../../domain/model/hasChanges';
 import type { DiscardGuard } from '../../hooks/useDiscardGuard';
@@ -20,14 +20,28 @@ interface DirtyObserverProps {
 
 /** Final Form's own `dirty` compares arrays by identity and ignores unmounted fields. */
 function DirtyObserver({ initialValues, onChange }: DirtyObserverProps) {
-  const { values = initialValues } = useFormState<object>({ subscription: { values: true } });
+  const { values } = useFormState<object>({ subscription: { values: true } });
   const isDirty = hasChanges(initialValues, values);
   useEffect(() => onChange(isDirty), [isDirty, onChange]);
   return null;
 }
 
+function PickedValuesWriter({ pickedValues }: { pickedValues: object | undefined }) {
+  const form = useForm<Record<string, unknown>>();
+  useEffect(() => {
+    form.batch(() => {
+      Object.entries(pickedValues ?? {}).forEach(([name, value]) => form.change(name, value));
+    });
+  }, [form, pickedValues]);
+  return null;
+}
+
 interface EditorFormProps<Values> {
   schema: GenericSchema<unknown, Values>;
+  /** Messages by field, for rules that need more than the values. */
+  getExtraErrors?: (values: Values) => object;
+  /** What a picker screen returned through the route's parameters. Each new object is applied once. */
+  pickedValues?: Partial<Values>;
   /** Read once: later changes of the stored record do not reset the form. */
   initialValues: Values;
   discardGuard: DiscardGuard;
@@ -37,6 +51,8 @@ interface EditorFormProps<Values> {
 
 export function EditorForm<Values extends object>({
   schema,
+  getExtraErrors,
+  pickedValues,
   discardGuard,
   onSubmit,
   children,
@@ -47,12 +63,13 @@ export function EditorForm<Values extends object>({
     <Form<Values>
       initialValues={initialValues}
       subscription={{}}
-      validate={(values) => getFieldErrors(schema, values)}
+      validate={(values) => ({ ...getFieldErrors(schema, values), ...getExtraErrors?.(values) })}
       onSubmit={onSubmit}
     >
       {() => (
         <>
           <DirtyObserver initialValues={initialValues} onChange={discardGuard.setIsDirty} />
+          <PickedValuesWriter pickedValues={pickedValues} />
           {children}
         </>
       )}

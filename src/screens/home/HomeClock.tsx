@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { APP_TAGLINE } from '../../constants/app';
+
 import { toWallClock } from '../../domain/routing/getLocalTime';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { selectDeviceTime } from '../../store/device/deviceSlice';
+import { useNextChangeText } from './useNextChangeText';
 
 export function HomeClock() {
   const { nowMs, utcOffsetMinutes, uses24HourClock } = useAppSelector(selectDeviceTime);
   const isCompact = useIsCompactScreen();
+  const nextChangeText = useNextChangeText();
   const wallClock = toWallClock(nowMs, utcOffsetMinutes);
   return (
     <View accessible style={styles.clock}>
@@ -30,7 +32,7 @@ export function HomeClock() {
         )}
       </AppText>
       <AppText variant="secondary" color="textSecondary" isCentered numberOfLines={2}>
-        {APP_TAGLINE}
+        {nextChangeText}
       </AppText>
     </View>
   );

@@ -4,17 +4,20 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconDisc } from '../../components/IconDisc';
 import { NoCommandsState } from '../../components/NoCommandsState';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { selectCommands } from '../../store/configuration/selectors';
 
 export function PinnedEmptyState() {
   const navigation = useStackNavigation();
+  const isCompact = useIsCompactScreen();
   const hasCommands = useAppSelector((state) => selectCommands(state).length > 0);
 
   if (hasCommands) {
     return (
       <EmptyState
         illustration={<IconDisc icon="pin-outline" />}
+        isCompact={isCompact}
         title="Nothing pinned yet"
         message="Keep the commands you use most right here."
         action={{ label: 'Choose what to pin', onPress: () => navigation.navigate('CommandsTab') }}
@@ -23,7 +26,7 @@ export function PinnedEmptyState() {
   }
   return (
     <>
-      <NoCommandsState />
+      <NoCommandsState isCompact={isCompact} />
       <Button
         label="Restore from iCloud or a file"
         variant="plain"

@@ -41,12 +41,10 @@ export function CommandEditorScreen({ route }: ScreenProps<'CommandEditor'>) {
       schema={commandDraftSchema}
       initialValues={command ?? { ...NEW_COMMAND_DRAFT, ...template }}
       discardGuard={discardGuard}
+      pickedValues={pickedValues}
       onSubmit={saveAndExit}
     >
-      <CommandFields
-        screenTitle={commandId ? 'Edit command' : 'New command'}
-        pickedValues={pickedValues}
-      >
+      <CommandFields screenTitle={commandId ? 'Edit command' : 'New command'}>
         {command && <SavedCommandActions command={command} discardGuard={discardGuard} />}
       </CommandFields>
     </EditorForm>

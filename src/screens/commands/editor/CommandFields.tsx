@@ -7,9 +7,9 @@ import { TextFieldRow } from '../../../components/form/TextFieldRow';
 import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ToggleRow } from '../../../components/Toggle';
-import type { CommandTemplate } from '../../../constants/appCatalog';
+
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
-import { usePickerResult } from '../../../hooks/usePickerResult';
+
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { ColorPicker } from './ColorPicker';
 import { EmojiPicker } from './EmojiPicker';
@@ -18,12 +18,12 @@ import { useCommandField } from './useCommandField';
 
 interface CommandFieldsProps {
   screenTitle: string;
-  pickedValues: CommandTemplate | undefined;
+
   /** Shown after the fields. */
   children: ReactNode;
 }
 
-export function CommandFields({ screenTitle, pickedValues, children }: CommandFieldsProps) {
+export function CommandFields({ screenTitle, children }: CommandFieldsProps) {
   const navigation = useStackNavigation();
   const isCompact = useIsCompactScreen();
   const linkInputRef = useRef<TextInput>(null);
@@ -31,13 +31,12 @@ export function CommandFields({ screenTitle, pickedValues, children }: CommandFi
   const icon = useCommandField('icon');
   const color = useCommandField('color');
   const pinned = useCommandField('pinned');
-  usePickerResult(pickedValues);
 
   return (
     <EditorLayout title={screenTitle} tintColor={color.value}>
       <View style={styles.preview}>
         <CommandTile
-          command={{ title: title.value, icon: icon.value, color: color.value }}
+          command={{ title: title.value.trim() || '?', icon: icon.value, color: color.value }}
           size={isCompact ? 72 : 96}
         />
         <Button

@@ -63,7 +63,7 @@ export function EmojiPicker({ title, icon, onChange }: EmojiPickerProps) {
     <>
       <View role="radiogroup" aria-label="Icon" style={styles.grid}>
         <Swatch label="First letter" isSelected={icon === ''} onSelect={() => selectPreset('')}>
-          <Glyph text={getTileGlyph({ title, icon: '' }) || 'A'} />
+          <Glyph text={getTileGlyph({ title, icon: '' }) || '?'} />
         </Swatch>
         {PRESET_EMOJIS.map((emoji) => (
           <Swatch

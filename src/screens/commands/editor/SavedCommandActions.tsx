@@ -5,11 +5,11 @@ import { ListRow } from '../../../components/ListRow';
 import { buildCommandLink } from '../../../domain/links/deepLinks';
 import { findUsage } from '../../../domain/model/findUsage';
 import type { Command } from '../../../domain/model/types';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { useConfirmDeletion } from '../../../hooks/useConfirmDeletion';
+import { useAppSelector } from '../../../hooks/useAppStore';
 import { useCopyText } from '../../../hooks/useCopyText';
+import { useDeleteAndExit } from '../../../hooks/useDeleteAndExit';
 import type { DiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
+
 import { deleteCommand } from '../../../store/configuration/commandThunks';
 import { selectConfiguration } from '../../../store/configuration/selectors';
 
@@ -19,19 +19,9 @@ interface SavedCommandActionsProps {
 }
 
 export function SavedCommandActions({ command, discardGuard }: SavedCommandActionsProps) {
-  const dispatch = useAppDispatch();
-  const navigation = useStackNavigation();
   const copyText = useCopyText();
-  const confirmDeletion = useConfirmDeletion();
+  const deleteAndExit = useDeleteAndExit(discardGuard);
   const usage = findUsage(useAppSelector(selectConfiguration), 'commandId', command.id);
-
-  async function deleteAndExit() {
-    if (await confirmDeletion(command.title, usage)) {
-      discardGuard.allowExit();
-      navigation.goBack();
-      dispatch(deleteCommand(command.id));
-    }
-  }
 
   return (
     <ListGroup style={styles.group}>
@@ -40,7 +30,11 @@ export function SavedCommandActions({ command, discardGuard }: SavedCommandActio
         title="Copy link for Shortcuts"
         onPress={() => copyText(buildCommandLink(command.id), 'Link copied')}
       />
-      <DeleteRow title="Delete command" usage={usage} onPress={() => void deleteAndExit()} />
+      <DeleteRow
+        title="Delete command"
+        usage={usage}
+        onPress={() => void deleteAndExit(deleteCommand(command.id), command.title, usage)}
+      />
     </ListGroup>
   );
 }

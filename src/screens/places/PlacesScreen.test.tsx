@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import { OFFICE_PLACE } from '../../../dev/data/fixedPlaces';
+import { buildConfiguration, buildPlace } from '../../../dev/testing/builders';
+import {
+  answerDialog,
+  openTab,
+  pressButton,
+  renderApp,
+  sendEvent,
+  typeText,
+} from '../../../dev/testing/renderApp';
+import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+
+const place = buildPlace();
+let services;
+let store;
+
+async function openHomePlace(configuration = buildConfiguration({ places: [place] })) {
+  services = createTestServices(configuration);
+  store = await renderApp(services);
+  await openTab('Settings');
+  await pressButton('Places');
+  await pressButton('Home');
+}
+
+function getPlaces() {
+  return store.getState().configuration.places;
+}
+
+test('renaming changes only the name and updatedAt', async () => {
+  await openHomePlace();
+  await typeText('Place name', 'Flat');
+  await pressButton('Save');
+  expect(getPlaces()).toEqual([{ ...place, name: 'Flat', updatedAt: expect.any(String) }]);
+});
+
+test('moving keeps the name and takes the new address', async () => {
+  await openHomePlace();
+  await sendEvent(screen.getByLabelText('Map for picking a place'), 'longPress', OFFICE_PLACE);
+  await pressButton('Save');
+  expect(getPlaces()).toMatchObject([{ ...OFFICE_PLACE, name: 'Home' }]);
+});
+
+test('an unused place is deleted after confirmation', async () => {
+  await openHomePlace();
+  await pressButton('Delete place');
+  await answerDialog(services, true);
+  expect(screen.getByText('No places yet')).toBeOnTheScreen();
+});
+
+test('deleting a used place is blocked with the scene’s name', async () => {
+  await openHomePlace(getCommuterConfiguration());
+  await pressButton('Delete place');
+  expect(services.dialogs.openDialog.message).toMatch(/“Morning commute”/);
+});
+
+test('"Save as place" on the map sheet stores the current position', async () => {
+  store = await renderApp(createTestServices());
+  await pressButton(/Updated/);
+  await pressButton('Save as place');
+  await pressButton('Save');
+  expect(getPlaces()).toMatchObject([{ name: '14 Alder Square', lat: place.lat, lon: place.lon }]);
+});

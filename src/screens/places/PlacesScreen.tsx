@@ -1,0 +1,68 @@
+import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { StackHeader } from '../../components/Headers';
+import { IconButton } from '../../components/IconButton';
+import { IconDisc } from '../../components/IconDisc';
+import { ListGroupItem } from '../../components/ListGroup';
+import { Screen } from '../../components/Screen';
+import { LIST_WINDOW_PROPS, useContentStyle } from '../../components/ScreenScrollView';
+import { SectionFooter } from '../../components/SectionHeader';
+import type { Place } from '../../domain/model/types';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useRecordLimit } from '../../hooks/useRecordLimit';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { selectSortedPlaces } from '../../store/configuration/selectors';
+import { PlaceRow } from './PlaceRow';
+
+export function PlacesScreen() {
+  const navigation = useStackNavigation();
+  const contentStyle = useContentStyle(true);
+  const checkCapacity = useRecordLimit('place');
+  const places = useAppSelector(selectSortedPlaces);
+
+  function addPlace() {
+    if (checkCapacity()) {
+      navigation.navigate('PlacePicker', {});
+    }
+  }
+
+  function renderRow({ item, index }: ListRenderItemInfo<Place>) {
+    return (
+      <ListGroupItem isFirst={index === 0} isLast={index === places.length - 1}>
+        <PlaceRow
+          place={item}
+          hasChevron
+          onPress={() => navigation.navigate('PlacePicker', { placeId: item.id })}
+        />
+      </ListGroupItem>
+    );
+  }
+
+  return (
+    <Screen hasDock>
+      <StackHeader
+        title="Places"
+        action={<IconButton icon="plus" label="New place" variant="accent" onPress={addPlace} />}
+      />
+      <FlatList
+        {...LIST_WINDOW_PROPS}
+        data={places}
+        renderItem={renderRow}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<IconDisc icon="map-marker-outline" size={56} />}
+            title="No places yet"
+            message="Save home, work or the gym once, and use it in any scene."
+            action={{ label: 'Add a place', onPress: addPlace }}
+          />
+        }
+        ListFooterComponent={
+          places.length > 0 ? (
+            <SectionFooter text="Tap a place to rename, move or delete it." />
+          ) : null
+        }
+        contentContainerStyle={contentStyle}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { parse } from 'valibot';
+import { findUsage, isUnused } from '../../domain/model/findUsage';
+import { hasChanges } from '../../domain/model/hasChanges';
+import { placeDraftSchema } from '../../domain/model/recordSchemas';
+import type { PlaceDraft } from '../../domain/model/types';
+import type { AppThunk } from '../types';
+import { placeSaved, recordDeleted } from './configurationSlice';
+import { createRecordMetadata, updateRecord } from './recordMetadata';
+import { selectConfiguration, selectPlaceById, selectPlaces } from './selectors';
+
+/** Updates the place `placeId`, or adds one. Returns its id, or null at the record limit. */
+export function savePlace(draft: PlaceDraft, placeId?: string): AppThunk<string | null> {
+  return (dispatch, getState, services) => {
+    const fields = parse(placeDraftSchema, draft);
+    const place = selectPlaceById(getState(), placeId);
+    if (place) {
+      if (hasChanges(place, fields)) {
+        dispatch(placeSaved(updateRecord(place, fields, services)));
+      }
+      return place.id;
+    }
+    const metadata = createRecordMetadata(selectPlaces(getState()).length, services);
+    if (metadata) {
+      dispatch(placeSaved({ id: metadata.id, ...fields, createdAt: metadata.createdAt }));
+    }
+    return metadata?.id ?? null;
+  };
+}
+
+/** Does nothing while a scene uses the place. */
+export function deletePlace(placeId: string): AppThunk {
+  return (dispatch, getState) => {
+    if (isUnused(findUsage(selectConfiguration(getState()), 'placeId', placeId))) {
+      dispatch(recordDeleted({ collection: 'places', id: placeId }));
+    }
+  };
+}
