@@ -2,15 +2,23 @@ import { AppCatalogScreen } from '../screens/commands/catalog/AppCatalogScreen';
 import { CommandPickerScreen } from '../screens/commands/CommandPickerScreen';
 import { CommandsScreen } from '../screens/commands/CommandsScreen';
 import { CommandEditorScreen } from '../screens/commands/editor/CommandEditorScreen';
+import { RouteExplanationSheet } from '../screens/explanation/RouteExplanationSheet';
 import { CommandActionsSheet } from '../screens/home/CommandActionsSheet';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { LastRouteSheet } from '../screens/home/LastRouteSheet';
 import { MapScreen } from '../screens/location/MapScreen';
+import { PlacePickerScreen } from '../screens/places/picker/PlacePickerScreen';
+import { PlacesScreen } from '../screens/places/PlacesScreen';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { RouteResultScreen } from '../screens/routeResult/RouteResultScreen';
+import { SceneEditorScreen } from '../screens/scenes/editor/SceneEditorScreen';
+import { ScenesScreen } from '../screens/scenes/ScenesScreen';
+import { WeekScreen } from '../screens/scenes/timeline/WeekScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ShortcutsScreen } from '../screens/shortcuts/ShortcutsScreen';
 import type { StackParamList } from '../types/navigation';
 import { backupScreens } from './backupScreens';
-import { MODAL_OPTIONS, SHEET_OPTIONS, Stack } from './stack';
+import { EDGE_SWIPE_OPTIONS, MODAL_OPTIONS, SHEET_OPTIONS, Stack } from './stack';
 
 /** `getComponent` defers each screen's module until the screen is first shown. */
 export function AppStack({ initialRouteName }: { initialRouteName: keyof StackParamList }) {
@@ -19,6 +27,10 @@ export function AppStack({ initialRouteName }: { initialRouteName: keyof StackPa
       <Stack.Screen name="Home" getComponent={() => HomeScreen} />
       <Stack.Screen name="Commands" getComponent={() => CommandsScreen} />
       <Stack.Screen name="CommandEditor" getComponent={() => CommandEditorScreen} />
+      <Stack.Screen name="Scenes" getComponent={() => ScenesScreen} />
+      <Stack.Screen name="Week" getComponent={() => WeekScreen} />
+      <Stack.Screen name="Places" getComponent={() => PlacesScreen} />
+      <Stack.Screen name="Shortcuts" getComponent={() => ShortcutsScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />
       <Stack.Screen
@@ -26,7 +38,13 @@ export function AppStack({ initialRouteName }: { initialRouteName: keyof StackPa
         getComponent={() => RouteResultScreen}
         options={{ presentation: 'fullScreenModal' }}
       />
+      <Stack.Group screenOptions={EDGE_SWIPE_OPTIONS}>
+        <Stack.Screen name="SceneEditor" getComponent={() => SceneEditorScreen} />
+        <Stack.Screen name="PlacePicker" getComponent={() => PlacePickerScreen} />
+      </Stack.Group>
       <Stack.Group screenOptions={SHEET_OPTIONS}>
+        <Stack.Screen name="RouteExplanation" getComponent={() => RouteExplanationSheet} />
+        <Stack.Screen name="LastRoute" getComponent={() => LastRouteSheet} />
         <Stack.Screen name="CommandActions" getComponent={() => CommandActionsSheet} />
       </Stack.Group>
       <Stack.Group screenOptions={MODAL_OPTIONS}>
