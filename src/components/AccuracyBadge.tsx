@@ -5,13 +5,15 @@ import { Badge } from './Badge';
 interface AccuracyBadgeProps {
   accuracyM: number;
   advice?: string;
+  isFloating?: boolean;
 }
 
-export function AccuracyBadge({ accuracyM, advice }: AccuracyBadgeProps) {
+export function AccuracyBadge({ accuracyM, advice, isFloating }: AccuracyBadgeProps) {
   const isLow = isAccuracyLow(accuracyM);
   return (
     <Badge
       label={joinDetails(formatAccuracy(accuracyM), advice)}
+      isFloating={isFloating}
       tone={isLow ? 'warning' : 'neutral'}
       icon={isLow ? 'alert' : undefined}
     />

@@ -8,20 +8,29 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Larger and raised, to stand out over a map. */
+  isFloating?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, isFloating, style }: BadgeProps) {
   const { colors } = useTheme();
   const { fill, text } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[fill] }, style]}>
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: colors[fill] },
+        isFloating && [styles.floating, { boxShadow: `0 1px 8px ${colors.shadow}` }],
+        style,
+      ]}
+    >
       {icon && <Icon name={icon} size={13} color={text} />}
       <AppText
-        variant="tileLabel"
+        variant={isFloating ? 'caption' : 'tileLabel'}
         weight="semiBold"
         color={text}
-        numberOfLines={1}
+        numberOfLines={isFloating ? 2 : 1}
         maxFontSizeMultiplier={1.4}
         style={styles.label}
       >
@@ -40,5 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: 12,
   },
+  floating: { gap: 5, paddingHorizontal: 12, paddingVertical: 8, borderRadius: 17 },
   label: { flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ test.each([
 
 test.each([
   [{ radiusM: 50, priority: 0, startMinute: 0, endMinute: 1439 }, []],
-  [{ radiusM: 5000, priority: 100, commandId: null }, []],
+  [{ radiusM: 5000, priority: 100, commandId: null, danglingReferences: null }, []],
   [{ radiusM: 49 }, ['radiusM']],
   [{ radiusM: 5001 }, ['radiusM']],
   [{ priority: 101 }, ['priority']],

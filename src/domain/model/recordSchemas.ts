@@ -62,15 +62,23 @@ const placeEntries = {
 
 export const placeDraftSchema: Schema<PlaceDraft> = v.object(placeEntries, MISSING_FIELD_MESSAGE);
 
-const optionalTimestampSchema = v.optional(
-  v.pipe(
-    v.nullable(timestampSchema),
-    v.transform((timestamp) => timestamp ?? undefined),
-  ),
-);
+/** Reads null as an absent field. */
+function createOptionalSchema<Output>(schema: Schema<Output>) {
+  return v.optional(
+    v.pipe(
+      v.nullable(schema),
+      v.transform((value) => value ?? undefined),
+    ),
+  );
+}
 
 export const placeSchema: Schema<Place> = v.object(
-  { id: idSchema, ...placeEntries, createdAt: timestampSchema, updatedAt: optionalTimestampSchema },
+  {
+    id: idSchema,
+    ...placeEntries,
+    createdAt: timestampSchema,
+    updatedAt: createOptionalSchema(timestampSchema),
+  },
   MISSING_FIELD_MESSAGE,
 );
 
@@ -139,7 +147,7 @@ export const sceneSchema: Schema<Scene> = addTimeWindowRules(
     {
       id: idSchema,
       ...sceneEntries,
-      danglingReferences: v.optional(
+      danglingReferences: createOptionalSchema(
         v.array(
           v.picklist(['command', 'place'], DANGLING_REFERENCES_MESSAGE),
           DANGLING_REFERENCES_MESSAGE,

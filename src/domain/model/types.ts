@@ -82,6 +82,8 @@ export interface Configuration {
   settings: Settings;
 }
 
+export type CollectionName = Exclude<keyof Configuration, 'settings'>;
+
 export interface LocationFix extends Coordinate {
   /** Horizontal accuracy. Core Location reports a negative value for an invalid fix. */
   accuracyM: number;

@@ -34,6 +34,8 @@ export const SceneRow = memo(function SceneRow({ scene, isFirst, isLast }: Scene
   const createScene = useCreateScene();
   const confirmDeletion = useConfirmDeletion();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // A tap on a swiped row closes it, and must not also open the editor.
+  const isSwiped = useRef(false);
 
   function openEditor() {
     navigation.navigate('SceneEditor', { sceneId: scene.id });
@@ -90,7 +92,13 @@ export const SceneRow = memo(function SceneRow({ scene, isFirst, isLast }: Scene
 
   return (
     <ListGroupItem isFirst={isFirst} isLast={isLast}>
-      <Swipeable ref={swipeableRef} overshootRight={false} renderRightActions={renderSwipeActions}>
+      <Swipeable
+        ref={swipeableRef}
+        overshootRight={false}
+        renderRightActions={renderSwipeActions}
+        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+        onSwipeableClose={() => (isSwiped.current = false)}
+      >
         <ListRow
           tile={
             <View style={!scene.enabled && styles.disabledTile}>
@@ -104,7 +112,7 @@ export const SceneRow = memo(function SceneRow({ scene, isFirst, isLast }: Scene
           subtitle={formatSchedule(scene, timeFormatter)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={runAccessibilityAction}
-          onPress={openEditor}
+          onPress={() => !isSwiped.current && openEditor()}
           accessory={
             <Toggle label={`${scene.name} enabled`} value={scene.enabled} onChange={toggleScene} />
           }

@@ -29,14 +29,14 @@ export function SceneTarget({ scene }: { scene: Scene }) {
   const missingPlaceName = scene.danglingReferences?.includes('place') ? 'No place' : 'Anywhere';
   const textProps = { variant: 'caption', color: 'textSecondary', numberOfLines: 1 } as const;
   return (
-    <View style={styles.line}>
+    <View style={styles.target}>
       <AppText {...textProps} style={styles.shrinkable}>
         {place?.name ?? missingPlaceName}
       </AppText>
       <AppText {...textProps} style={styles.shrinkable}>
         {`→ ${command?.title ?? 'No command'}`}
       </AppText>
-      <AppText {...textProps} style={styles.priority}>{`· Priority ${scene.priority}`}</AppText>
+      <AppText {...textProps}>{`· Priority ${scene.priority}`}</AppText>
     </View>
   );
 }
@@ -52,7 +52,7 @@ export function SceneWarning({ scene }: { scene: Scene }) {
     return null;
   }
   return (
-    <View style={[styles.line, styles.warning]}>
+    <View style={styles.warning}>
       <Icon name="alert" size={14} color="warningText" />
       <AppText variant="caption" color="warningText" style={styles.shrinkable}>
         {message}
@@ -62,8 +62,7 @@ export function SceneWarning({ scene }: { scene: Scene }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  target: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
   shrinkable: { flexShrink: 1 },
-  priority: { flexShrink: 0 },
-  warning: { marginTop: 3, gap: 5 },
+  warning: { flexDirection: 'row', alignItems: 'center', marginTop: 3, gap: 5 },
 });

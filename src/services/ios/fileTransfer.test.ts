@@ -96,6 +96,12 @@ describe('pickFile', () => {
     expect(await fileTransfer.pickFile()).toBeNull();
   });
 
+  it('resolves null when the picker is already open', async () => {
+    pickerModule.pick.mockRejectedValueOnce(createNativeError('ASYNC_OP_IN_PROGRESS'));
+
+    expect(await fileTransfer.pickFile()).toBeNull();
+  });
+
   it('rejects when the picker fails', async () => {
     pickerModule.pick.mockRejectedValueOnce(createNativeError('NULL_PRESENTER'));
 

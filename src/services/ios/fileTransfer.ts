@@ -58,7 +58,9 @@ export const fileTransfer: FileTransfer = {
       const [document] = await pick({ mode: 'import', type: [types.json, types.plainText] });
       return await createPickedFile(document);
     } catch (error) {
-      if (getErrorCode(error) === errorCodes.OPERATION_CANCELED) return null;
+      // IN_PROGRESS: a second tap while the picker opens. The first call delivers the file.
+      const code = getErrorCode(error);
+      if (code === errorCodes.OPERATION_CANCELED || code === errorCodes.IN_PROGRESS) return null;
       throw error;
     }
   },

@@ -1,8 +1,13 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_CONFIGURATION } from '../../domain/model/defaults';
-import type { Command, Configuration, Place, Scene, Settings } from '../../domain/model/types';
-
-type CollectionName = 'commands' | 'places' | 'scenes';
+import type {
+  CollectionName,
+  Command,
+  Configuration,
+  Place,
+  Scene,
+  Settings,
+} from '../../domain/model/types';
 
 /** Replaces each record that has the id of a saved one, and appends the other saved records. */
 function upsertRecords<T extends { id: string }>(records: T[], savedRecords: T[]): T[] {

@@ -71,6 +71,16 @@ describe('with stored data', () => {
     expect(await getConfigurationAfterRestart(services)).toEqual(store.getState().configuration);
   });
 
+  test('a replacement keeps a lastBackupAt that was set during its write', async () => {
+    const lastBackupAt = '2027-01-12T08:00:00.000Z';
+    services.storage.writeBarrier.pause();
+    await dispatchAndWrite(replaceConfiguration(() => ({ configuration: buildConfiguration() })));
+    store.dispatch(settingsChanged({ lastBackupAt }));
+    services.storage.writeBarrier.resume();
+    await advanceTimers();
+    expect((await getConfigurationAfterRestart(services)).settings.lastBackupAt).toBe(lastBackupAt);
+  });
+
   test('a failed replacement leaves the store unchanged', async () => {
     services.storage.shouldFailWrites = true;
     const replacement = replaceConfiguration(() => ({ configuration: buildConfiguration() }));

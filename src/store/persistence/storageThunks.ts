@@ -1,6 +1,6 @@
 import type { Configuration } from '../../domain/model/types';
-import { configurationReplaced } from '../configuration/configurationSlice';
-import { selectConfiguration } from '../configuration/selectors';
+import { configurationReplaced, settingsChanged } from '../configuration/configurationSlice';
+import { selectConfiguration, selectSettings } from '../configuration/selectors';
 import type { AppThunk } from '../types';
 import { loadFailed, selectIsLoaded, storageSynchronized, writeFailed } from './storageSlice';
 
@@ -57,7 +57,12 @@ export function replaceConfiguration(
       const current = selectIsLoaded(getState()) ? selectConfiguration(getState()) : null;
       const { configuration, extraEntries } = createReplacement(current);
       await access.writeConfiguration(configuration, extraEntries);
+      const { lastBackupAt } = selectSettings(getState());
       dispatch(configurationReplaced(configuration));
       dispatch(storageSynchronized());
+      // An upload can complete during the write.
+      if (current && lastBackupAt !== current.settings.lastBackupAt) {
+        dispatch(settingsChanged({ lastBackupAt }));
+      }
     });
 }

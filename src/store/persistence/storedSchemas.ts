@@ -1,10 +1,6 @@
 import * as v from 'valibot';
-import {
-  LOCATION_STATUSES,
-  OPEN_STATUSES,
-  ROUTE_REASONS,
-  type Configuration,
-} from '../../domain/model/types';
+import { lastRouteSchema } from '../../domain/model/lastRouteSchema';
+import type { Configuration } from '../../domain/model/types';
 
 const nullableString = v.nullable(v.string());
 const nullableNumber = v.nullable(v.number());
@@ -59,15 +55,6 @@ export const storedConfigurationSchema: v.GenericSchema<Configuration> = v.objec
     defaultCommandId: nullableString,
     showLocationCard: v.boolean(),
     lastBackupAt: nullableString,
-    lastRoute: v.nullable(
-      v.object({
-        sceneId: nullableString,
-        commandId: nullableString,
-        at: v.string(),
-        reason: v.picklist(ROUTE_REASONS),
-        locationStatus: v.optional(v.picklist(LOCATION_STATUSES)),
-        openStatus: v.optional(v.picklist(OPEN_STATUSES)),
-      }),
-    ),
+    lastRoute: v.nullable(lastRouteSchema),
   }),
 });

@@ -23,14 +23,17 @@ function AccuracyHint() {
   const isRefused = useAppSelector(selectIsPermissionRefused);
   const hasTimedOut = useAppSelector(selectHasFixTimedOut);
   if (isRefused) {
-    return <Badge icon="map-marker-off" label="Location is off for Cuehop" />;
+    return <Badge isFloating icon="map-marker-off" label="Location is off for Cuehop" />;
   }
   if (hasTimedOut) {
-    return <Badge icon="alert" tone="warning" label="Couldn’t find you. Try again outdoors" />;
+    return (
+      <Badge isFloating icon="alert" tone="warning" label="Couldn’t find you. Try again outdoors" />
+    );
   }
   return (
     fix && (
       <AccuracyBadge
+        isFloating
         accuracyM={fix.accuracyM}
         advice={getAccuracyAdvice(fix.accuracyM, isPrecise)}
       />
