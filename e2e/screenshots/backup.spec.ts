@@ -7,7 +7,7 @@ import { serializeBackup } from '../../src/domain/backup/serializeBackup';
 import { buildCommand, buildId, buildScene } from '../../dev/testing/builders';
 import { PROJECT_DIRECTORY } from '../support/baseConfig';
 import { captureScreen } from '../support/captureScreen';
-import { uploadFile } from '../support/preview';
+import { setPreviewOptions, uploadFile } from '../support/preview';
 
 const commuter = JSON.parse(
   readFileSync(path.join(PROJECT_DIRECTORY, 'dev/data/commuter-backup.json'), 'utf8'),
@@ -129,10 +129,29 @@ for (const [name, icloudState, expectedText] of [
 for (const [name, icloudState] of [
   ['looking', 'available'],
   ['unavailable', 'unavailable'],
-  ['list-failed', 'listFailure'],
 ] as const) {
   captureScreen(`backup-restore-${name}`, { icloudState }, openCloudRestore);
 }
+
+captureScreen('backup-restore-list-failed', { icloudState: 'listFailure' }, async (page) => {
+  await openCloudRestore(page);
+  await page.getByText('Couldn’t list your backups').waitFor();
+});
+
+captureScreen('backup-restore-list-partial', { icloudBackups: 'otherDevice' }, async (page) => {
+  await openCloudRestore(page);
+  await page.getByText('Yesterday').waitFor();
+  await setPreviewOptions(page, { icloudState: 'listFailure' });
+  await page.getByText('there may be more backups').waitFor();
+});
+
+captureScreen('backup-restore-list-complete', { icloudBackups: 'otherDevice' }, async (page) => {
+  await page.clock.install();
+  await openCloudRestore(page);
+  await page.getByText('Yesterday').waitFor();
+  await page.clock.runFor(31_000);
+  await page.getByText('Look again').waitFor();
+});
 
 captureScreen('backup-restore-none', {}, async (page) => {
   await page.clock.install();

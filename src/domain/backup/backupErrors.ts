@@ -7,10 +7,9 @@ const FILE_ERROR_MESSAGES = {
   empty: 'This file is empty. Choose another backup, or export it again.',
   notJson:
     'This file isn’t valid JSON. Choose a file that Cuehop exported. If you edited it, look for a comment, an extra comma or a missing quotation mark.',
-  truncated:
-    'This file is incomplete: it stops before the end of the backup. Copy or export it again.',
+  truncated: 'This file is incomplete: it stops part of the way through. Copy or export it again.',
   wrongEncoding:
-    'This file isn’t UTF-8 text. If an editor saved it as UTF-16 or “Unicode”, save it again as UTF-8.',
+    'This file isn’t UTF-8 text. If an editor saved it as UTF-16 or “Unicode”, save it again as UTF-8. Otherwise it’s incomplete or damaged: copy it again.',
   notBackup: 'This file isn’t a Cuehop backup. Choose a file that Cuehop exported.',
   newerVersion: 'This backup was made by a newer version of Cuehop. Update the app to open it.',
   tooLarge: `This file is too large. A Cuehop backup is at most ${MAX_FILE_SIZE_BYTES / 2 ** 20} MB.`,

@@ -18,25 +18,36 @@ export interface ImportPlan {
   overLimitCollection: CollectionName | null;
 }
 
-function mergeConfigurations(local: Configuration, backup: Configuration): Configuration {
+function createMergedConfiguration(
+  localConfiguration: Configuration,
+  backup: Configuration,
+): Configuration {
   return {
-    commands: mergeRecords([...local.commands, ...backup.commands]),
-    places: mergeRecords([...local.places, ...backup.places]),
-    scenes: mergeRecords([...local.scenes, ...backup.scenes]),
+    commands: mergeRecords([...localConfiguration.commands, ...backup.commands]),
+    places: mergeRecords([...localConfiguration.places, ...backup.places]),
+    scenes: mergeRecords([...localConfiguration.scenes, ...backup.scenes]),
     settings: {
-      ...local.settings,
-      defaultCommandId: local.settings.defaultCommandId ?? backup.settings.defaultCommandId,
+      ...localConfiguration.settings,
+      defaultCommandId:
+        localConfiguration.settings.defaultCommandId ?? backup.settings.defaultCommandId,
     },
   };
 }
 
-function replaceConfiguration(local: Configuration, backup: Configuration): Configuration {
+function createReplacedConfiguration(
+  localConfiguration: Configuration,
+  backup: Configuration,
+): Configuration {
   const { commands, places, scenes, settings } = backup;
   return {
     commands,
     places,
     scenes,
-    settings: { ...settings, lastBackupAt: local.settings.lastBackupAt, lastRoute: null },
+    settings: {
+      ...settings,
+      lastBackupAt: localConfiguration.settings.lastBackupAt,
+      lastRoute: null,
+    },
   };
 }
 
@@ -52,34 +63,50 @@ function resolveReferences({ commands, places, scenes, settings }: Configuration
   };
 }
 
-/** A scene that the import leaves unchanged gets no warning. */
-function getSceneWarnings(scenes: Scene[], changes: ConfigurationChanges): ImportWarning[] {
+/**
+ * A scene that the import leaves unchanged gets no warning.
+ * `previousScenes` holds the local scenes and the imported ones before their repair.
+ */
+function getSceneWarnings(
+  scenes: Scene[],
+  previousScenes: Scene[],
+  changes: ConfigurationChanges,
+): ImportWarning[] {
   const changedIds = new Set([...changes.added, ...changes.updated].map(({ id }) => id));
-  return scenes.flatMap(({ id, name, danglingReferences: references }) =>
-    references && changedIds.has(id) ? [{ type: 'danglingScene' as const, name, references }] : [],
+  const enabledIds = new Set(previousScenes.filter(({ enabled }) => enabled).map(({ id }) => id));
+  return scenes.flatMap(({ id, name, danglingReferences: references }): ImportWarning[] =>
+    references && changedIds.has(id)
+      ? [{ type: 'danglingScene', name, references, wasEnabled: enabledIds.has(id) }]
+      : [],
   );
 }
 
-/** Calculates the result of importing `backup` into `local`, without changing either. */
+/** Calculates the result of importing `backup` into `localConfiguration`, without changing either. */
 export function planImport(
-  local: Configuration,
+  localConfiguration: Configuration,
   backup: Configuration,
   mode: ImportMode,
 ): ImportPlan {
-  const combined =
-    mode === 'merge' ? mergeConfigurations(local, backup) : replaceConfiguration(local, backup);
+  const unresolvedConfiguration =
+    mode === 'merge'
+      ? createMergedConfiguration(localConfiguration, backup)
+      : createReplacedConfiguration(localConfiguration, backup);
 
   const overLimitCollection =
-    COLLECTION_NAMES.find((name) => combined[name].length > MAX_RECORD_COUNT) ?? null;
+    COLLECTION_NAMES.find((name) => unresolvedConfiguration[name].length > MAX_RECORD_COUNT) ??
+    null;
   if (overLimitCollection) {
     const changes = { added: [], updated: [], removed: [], settings: [] };
-    return { configuration: local, changes, warnings: [], overLimitCollection };
+    return { configuration: localConfiguration, changes, warnings: [], overLimitCollection };
   }
 
-  const configuration = resolveReferences(combined);
-  const changes = diffConfigurations(local, configuration);
-  const warnings = getSceneWarnings(configuration.scenes, changes);
-  if (configuration.settings.defaultCommandId !== combined.settings.defaultCommandId) {
+  const configuration = resolveReferences(unresolvedConfiguration);
+  const changes = diffConfigurations(localConfiguration, configuration);
+  const previousScenes = [...localConfiguration.scenes, ...unresolvedConfiguration.scenes];
+  const warnings = getSceneWarnings(configuration.scenes, previousScenes, changes);
+  if (
+    configuration.settings.defaultCommandId !== unresolvedConfiguration.settings.defaultCommandId
+  ) {
     warnings.push({ type: 'danglingDefault' });
   }
   return { configuration, changes, warnings, overLimitCollection };

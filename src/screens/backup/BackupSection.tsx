@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionFooter, SectionHeader } from '../../components/SectionHeader';
@@ -11,7 +9,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { exportBackup } from '../../store/backup/fileThunks';
 import { backUpIfDue } from '../../store/cloudBackup/backupThunks';
 import { selectIsAutomatic } from '../../store/cloudBackup/cloudBackupSlice';
-import { loadCloudSettings, setAutomaticBackup } from '../../store/cloudBackup/settingsThunks';
+import { setAutomaticBackup } from '../../store/cloudBackup/settingsThunks';
 import { CloudBackupRow } from './CloudBackupRow';
 import { UndoImportRow } from './UndoImportRow';
 import { useFileExport } from './useFileExport';
@@ -25,11 +23,7 @@ export function BackupSection() {
   const { dialogs } = useServices();
   const isAutomatic = useAppSelector(selectIsAutomatic);
   const exportFile = useFileExport(exportBackup);
-  const importFile = useFileImport((pendingImport) =>
-    navigation.navigate('ImportReview', pendingImport),
-  );
-
-  useFocusEffect(useCallback(() => void dispatch(loadCloudSettings()), [dispatch]));
+  const importFile = useFileImport();
 
   async function changeAutomaticBackup(value: boolean) {
     if (await dispatch(setAutomaticBackup(value))) {

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../components/ListRow';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
@@ -14,6 +15,7 @@ import {
   selectLatestBackup,
   selectUploadFailure,
 } from '../../store/cloudBackup/cloudBackupSlice';
+import { refreshCloudStatus } from '../../store/cloudBackup/statusThunks';
 import { watchUpload } from '../../store/cloudBackup/uploadThunks';
 import { selectSettings } from '../../store/configuration/selectors';
 import { selectDeviceTime, selectIsAppActive } from '../../store/device/deviceSlice';
@@ -21,16 +23,26 @@ import { toastShown } from '../../store/toast/toastSlice';
 import { CLOUD_FAILURES } from './cloudMessages';
 import { RowFailure } from './RowFailure';
 
-const SUCCESS_MESSAGES = { uploaded: 'Backed up to iCloud', pending: 'Saved, waiting to upload' };
+const EMPTY_DATA_DIALOG = {
+  title: 'Nothing to back up yet',
+  message: 'Add a command first, or restore a backup.',
+};
 
-/** Follows a pending upload while the row is on screen. */
-function useUploadWatcher(): void {
+/** Refreshes the status whenever the row comes on screen, and follows a pending upload. */
+function useStatusWatcher(): void {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isAppActive = useAppSelector(selectIsAppActive);
   const isUploadPending = useAppSelector(selectIsUploadPending);
   const isBackingUp = useAppSelector(selectIsBackingUp);
-  const shouldWatch = isFocused && isAppActive && isUploadPending && !isBackingUp;
+  const isVisible = isFocused && isAppActive;
+  const shouldWatch = isVisible && isUploadPending && !isBackingUp;
+
+  useEffect(() => {
+    if (isVisible) {
+      void dispatch(refreshCloudStatus());
+    }
+  }, [dispatch, isVisible]);
 
   useEffect(() => {
     if (!shouldWatch) {
@@ -52,29 +64,31 @@ function useStatusText(): string {
   if (latestBackup && !latestBackup.isUploaded && !uploadFailure) {
     return `Saved ${formatRelativeDateTime(latestBackup.createdAt, nowMs)} · waiting to upload`;
   }
-  // A recovery resets `lastBackupAt`, but not the iCloud settings.
-  const uploadedAt = latestBackup?.isUploaded ? latestBackup.createdAt : lastBackupAt;
-  return uploadedAt
-    ? `Last backup ${formatRelativeDateTime(uploadedAt, nowMs)}`
+  return lastBackupAt
+    ? `Last backup ${formatRelativeDateTime(lastBackupAt, nowMs)}`
     : 'No backup from this iPhone yet';
 }
 
 export function CloudBackupRow() {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
-  const { haptics } = useServices();
+  const { dialogs, haptics } = useServices();
   const isBackingUp = useAppSelector(selectIsBackingUp);
   const failure = useAppSelector(selectCloudFailure);
+  const isUploadPending = useAppSelector(selectIsUploadPending);
   const statusText = useStatusText();
-  useUploadWatcher();
+  useAnnouncement(isUploadPending && !isBackingUp && !failure ? statusText : null);
+  useStatusWatcher();
 
   async function startBackup() {
     const result = await dispatch(backUpToCloud());
     if (result === 'failed') {
       haptics.play('error');
-    } else if (result !== 'ignored') {
+    } else if (result === 'empty') {
+      await dialogs.alert(EMPTY_DATA_DIALOG);
+    } else if (result === 'uploaded') {
       haptics.play('success');
-      dispatch(toastShown(SUCCESS_MESSAGES[result]));
+      dispatch(toastShown('Backed up to iCloud'));
     }
   }
 

@@ -6,10 +6,10 @@ import type { CloudFile } from '../../domain/backup/cloudFiles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
-import { selectInstallationId } from '../../store/cloudBackup/cloudBackupSlice';
+import { selectInstallationId, selectLatestBackup } from '../../store/cloudBackup/cloudBackupSlice';
 import type { DownloadFailure } from '../../store/cloudBackup/restoreThunks';
 import { selectDeviceTime } from '../../store/device/deviceSlice';
-import { capitalizeText } from '../../utils/formatText';
+import { capitalizeText, joinDetails } from '../../utils/formatText';
 import { CLOUD_FAILURES } from './cloudMessages';
 import { RowFailure } from './RowFailure';
 
@@ -35,6 +35,9 @@ export function CloudFileRow(props: CloudFileRowProps) {
   const { nowMs } = useAppSelector(selectDeviceTime);
   const installationId = useAppSelector(selectInstallationId);
   const origin = ORIGINS[file.installationId === installationId ? 'own' : 'other'];
+  const latestBackup = useAppSelector(selectLatestBackup);
+  const isUploadPending = latestBackup?.fileName === file.fileName && !latestBackup.isUploaded;
+  const isUsable = failure !== 'unreadable' && failure !== 'newerVersion';
   const title = capitalizeText(formatRelativeDateTime(file.createdAt, nowMs));
   useAnnouncement(isDownloading ? DOWNLOADING_TEXT : null);
 
@@ -68,9 +71,9 @@ export function CloudFileRow(props: CloudFileRowProps) {
       }
       title={title}
       isTitleProminent
-      badge={isNewest && <Badge label="Newest" tone="accent" />}
-      subtitle={origin.label}
-      hasChevron
+      badge={isNewest && isUsable && <Badge label="Newest" tone="accent" />}
+      subtitle={joinDetails(origin.label, isUploadPending && 'not uploaded yet')}
+      hasChevron={isUsable}
       onPress={onPress}
     >
       {failure && <RowFailure {...CLOUD_FAILURES[failure]} />}

@@ -5,7 +5,6 @@ import {
   advanceTime,
   openTab,
   pressButton,
-  pressRole,
   reactivateApp,
   renderApp,
 } from '../../../dev/testing/renderApp';
@@ -159,6 +158,7 @@ describe('listing', () => {
     cloud.failures = { listFileNames: 'failed' };
 
     await openRestore();
+    await advanceTime(2000);
 
     expect(screen.getByText('Couldn’t list your backups')).toBeOnTheScreen();
     expect(services.storage.writeCalls).toEqual([]);
@@ -168,7 +168,7 @@ describe('listing', () => {
     await openRestore();
     cloud.failures = { listFileNames: 'failed' };
 
-    await advanceTime(1000);
+    await advanceTime(3000);
 
     expect(screen.getByText(/there may be more backups/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: NEWER_BACKUP_NAME })).toBeOnTheScreen();
@@ -251,8 +251,11 @@ describe('restoring', () => {
     expect(services.storage.writeCalls).toEqual([]);
   });
 
+  test('selects Replace, which can revert a newer edit', () => {
+    expect(screen.getByRole('radio', { name: 'Replace' })).toBeChecked();
+  });
+
   test('can be undone', async () => {
-    await pressRole('radio', 'Replace');
     await pressButton('Replace');
 
     await pressButton('Undo last restore');

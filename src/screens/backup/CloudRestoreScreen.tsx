@@ -6,7 +6,7 @@ import { ListGroupItem } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { useContentStyle } from '../../components/ScreenScrollView';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { loadCloudSettings } from '../../store/cloudBackup/settingsThunks';
+import { refreshUploadStatus } from '../../store/cloudBackup/uploadThunks';
 import { CloudFileRow } from './CloudFileRow';
 import { CloudSearchFooter, CloudSearchStatus } from './CloudSearchStatus';
 import { useBackupDownload } from './useBackupDownload';
@@ -18,8 +18,8 @@ export function CloudRestoreScreen() {
   const { files, status, retrySearch } = useCloudListing();
   const { activeFileName, failures, startDownload, cancelDownload } = useBackupDownload();
 
-  // The installation id in the settings identifies this iPhone's backups.
-  useEffect(() => void dispatch(loadCloudSettings()), [dispatch]);
+  // Loads the settings that tell which backups are this iPhone's, and whether they have uploaded.
+  useEffect(() => void dispatch(refreshUploadStatus()), [dispatch]);
 
   return (
     <Screen>

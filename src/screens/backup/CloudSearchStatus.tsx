@@ -37,9 +37,7 @@ interface SearchStatusProps {
 /** Fills the screen while no backup is listed. */
 export function CloudSearchStatus({ status, onRetry }: SearchStatusProps) {
   const navigation = useStackNavigation();
-  const importFile = useFileImport((pendingImport) =>
-    navigation.navigate('ImportReview', pendingImport),
-  );
+  const importFile = useFileImport();
   const { icon, tone, title, message } = EMPTY_STATES[status];
   const isSearching = status === 'searching';
   useAnnouncement(title);

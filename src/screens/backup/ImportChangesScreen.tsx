@@ -10,6 +10,7 @@ import { RECORD_LABELS, type CollectionName } from '../../domain/backup/backupFo
 import type { PortableSetting, RecordSummary } from '../../domain/backup/diffConfigurations';
 import type { BackupRoutes } from '../../types/backupRoutes';
 import type { ScreenProps } from '../../types/navigation';
+import { formatNumber } from '../../utils/formatText';
 import { describeWarning } from './describeImport';
 
 const COLLECTION_ICONS: Record<CollectionName, IconName> = {
@@ -53,7 +54,7 @@ function createSections({ changes, warnings }: BackupRoutes['ImportChanges']) {
   return sections.filter(({ data }) => data.length > 0);
 }
 
-/** Names every record that an import would touch, the losses first. */
+/** Names every record that an import would touch, removals first. */
 export function ImportChangesScreen({ route }: ScreenProps<'ImportChanges'>) {
   const contentStyle = useContentStyle(false);
   return (
@@ -65,10 +66,7 @@ export function ImportChangesScreen({ route }: ScreenProps<'ImportChanges'>) {
         stickySectionHeadersEnabled={false}
         contentContainerStyle={contentStyle}
         renderSectionHeader={({ section }) => (
-          <SectionHeader
-            title={section.title}
-            detail={section.data.length.toLocaleString('en-GB')}
-          />
+          <SectionHeader title={section.title} detail={formatNumber(section.data.length)} />
         )}
         renderItem={({ item, index, section }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>

@@ -56,8 +56,8 @@ describe('the review', () => {
   });
 
   test.each([
-    ['Merge', /Adds 2, updates 1, removes nothing/],
-    ['Replace', /Adds 2, updates 1, removes 1/],
+    ['Merge', /Adds 2 items, updates 1, removes nothing/],
+    ['Replace', /Adds 2 items, updates 1, removes 1/],
   ])('says what %s would do', async (name, expectedText) => {
     await openReview();
 
@@ -72,11 +72,27 @@ describe('the review', () => {
     ).toBeOnTheScreen();
   });
 
+  test('says that a scene which is already off stays off', async () => {
+    const scene = buildScene({ commandId: mail.id, enabled: false, danglingReferences: ['place'] });
+    await openReview(local, buildConfiguration({ scenes: [scene] }));
+
+    expect(screen.getByText('“Scene” stays off: its place is missing.')).toBeOnTheScreen();
+  });
+
+  test('counts the warnings that the sheet has no room for', async () => {
+    await openReview(
+      local,
+      buildConfiguration({ scenes: [buildScene(), buildScene(), buildScene()] }),
+    );
+
+    expect(screen.getByText(/1 more warning in “See what changes”/)).toBeOnTheScreen();
+  });
+
   test('lists the warnings that the sheet has no room for', async () => {
     const scenes = ['First', 'Second', 'Third'].map((name) => buildScene({ name }));
     await openReview(local, buildConfiguration({ scenes }));
 
-    await pressButton('3 warnings');
+    await pressButton('See what changes');
 
     expect(screen.getByText(/“Third” will be switched off: its command/)).toBeOnTheScreen();
   });
@@ -106,6 +122,9 @@ describe('the review', () => {
       buildConfiguration({ places: [buildPlace()] }),
       buildConfiguration({ places }),
     );
+    expect(screen.getByRole('radio', { name: 'Replace' })).toBeChecked();
+
+    await pressRole('radio', 'Merge');
 
     expect(screen.getByText('Not possible: Cuehop holds at most 1,000 places')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Merge' })).toBeDisabled();

@@ -1,12 +1,10 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { SheetHeader } from '../../components/Headers';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { countRecords } from '../../domain/backup/backupFormat';
 import { countChanges } from '../../domain/backup/diffConfigurations';
@@ -18,9 +16,9 @@ import type { ImportSource } from '../../store/backup/backupSlice';
 import { selectConfiguration } from '../../store/configuration/selectors';
 import { selectIsLoaded } from '../../store/persistence/storageSlice';
 import type { ScreenProps } from '../../types/navigation';
-import { formatCount } from '../../utils/formatText';
-import { describePlan, describeWarning } from './describeImport';
+import { describePlan } from './describeImport';
 import { ImportModeOptions, MODE_LABELS } from './ImportModeOptions';
+import { ImportWarnings } from './ImportWarnings';
 import { RecordCounts } from './RecordCounts';
 import { useConfirmImport } from './useConfirmImport';
 
@@ -30,9 +28,6 @@ const HEADINGS: Record<ImportSource, { title: string; dateLabel: string }> = {
   undo: { title: 'Go back to this setup?', dateLabel: 'As it was on' },
 };
 
-/** Keeps the confirm button on a small screen. `ImportChangesScreen` lists every warning. */
-const MAX_VISIBLE_WARNING_COUNT = 2;
-
 /** The one confirmation for a file, an iCloud backup and the undo snapshot. */
 export function ImportReviewSheet({ route }: ScreenProps<'ImportReview'>) {
   const { source, backup } = route.params;
@@ -41,19 +36,23 @@ export function ImportReviewSheet({ route }: ScreenProps<'ImportReview'>) {
   const { isApplying, confirmImport } = useConfirmImport(route.params);
   const isLoaded = useAppSelector(selectIsLoaded);
   // Fixed at the first render, so that the sheet keeps its text while it closes after the import.
-  const [local] = useState(useAppSelector(selectConfiguration));
+  const [localConfiguration] = useState(useAppSelector(selectConfiguration));
   const plans = useMemo(
     () => ({
-      merge: planImport(local, backup, 'merge'),
-      replace: planImport(local, backup, 'replace'),
+      merge: planImport(localConfiguration, backup, 'merge'),
+      replace: planImport(localConfiguration, backup, 'replace'),
     }),
-    [local, backup],
+    [localConfiguration, backup],
   );
 
   const canMerge = isLoaded && source !== 'undo';
-  const [mode, setMode] = useState<ImportMode>(
-    canMerge && countRecords(local) > 0 ? 'merge' : 'replace',
-  );
+  // A restore goes back to the backup, which a merge cannot do: newer local records would win.
+  const isMergeDefault =
+    isLoaded &&
+    source === 'file' &&
+    countRecords(localConfiguration) > 0 &&
+    plans.merge.overLimitCollection === null;
+  const [mode, setMode] = useState<ImportMode>(isMergeDefault ? 'merge' : 'replace');
   const plan = plans[mode];
   const { changes } = plan;
   const warnings = [...plan.warnings, ...route.params.warnings];
@@ -70,22 +69,15 @@ export function ImportReviewSheet({ route }: ScreenProps<'ImportReview'>) {
             icon="format-list-bulleted"
             title="See what changes"
             subtitle={source === 'undo' ? describePlan(plan) : undefined}
-            trailing={
-              warnings.length > MAX_VISIBLE_WARNING_COUNT && (
-                <Badge label={formatCount(warnings.length, 'warning')} tone="warning" />
-              )
-            }
             hasChevron
             isDisabled={countChanges(changes) + warnings.length === 0}
             onPress={() => navigation.navigate('ImportChanges', { changes, warnings })}
           />
         </ListGroup>
-        {warnings.slice(0, MAX_VISIBLE_WARNING_COUNT).map((warning, index) => (
-          <Notice key={index} message={describeWarning(warning)} />
-        ))}
+        <ImportWarnings warnings={warnings} />
         <Button
           label={canMerge ? MODE_LABELS[mode] : 'Restore this setup'}
-          variant={canMerge && changes.removed.length > 0 ? 'danger' : 'primary'}
+          variant={!isLoaded || changes.removed.length > 0 ? 'danger' : 'primary'}
           isBusy={isApplying}
           isDisabled={plan.overLimitCollection !== null}
           onPress={() => void confirmImport(mode)}

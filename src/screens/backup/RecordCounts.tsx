@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { COLLECTION_NAMES, RECORD_LABELS } from '../../domain/backup/backupFormat';
 import type { Configuration } from '../../domain/model/types';
-import { formatCount } from '../../utils/formatText';
+import { formatCount, formatNumber } from '../../utils/formatText';
 
 export function RecordCounts({ configuration }: { configuration: Configuration }) {
   return (
@@ -19,7 +19,7 @@ export function RecordCounts({ configuration }: { configuration: Configuration }
             style={styles.card}
           >
             <AppText variant="sheetTitle" maxFontSizeMultiplier={1.4} style={styles.count}>
-              {count.toLocaleString('en-GB')}
+              {formatNumber(count)}
             </AppText>
             <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
               {count === 1 ? label : `${label}s`}

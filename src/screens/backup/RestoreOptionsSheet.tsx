@@ -9,9 +9,7 @@ import { useFileImport } from './useFileImport';
 export function RestoreOptionsSheet() {
   const navigation = useStackNavigation();
   // The sheet stays open beneath the picker: iOS cannot present during a dismissal.
-  const importFile = useFileImport((pendingImport) =>
-    navigation.replace('ImportReview', pendingImport),
-  );
+  const importFile = useFileImport('replace');
 
   return (
     <Sheet>

@@ -14,10 +14,6 @@ export const CLOUD_FAILURES: Record<CloudFailure, FailureDescription> = {
     message:
       'Open the Settings app and sign in to your Apple Account. Under iCloud, turn on iCloud Drive and allow Cuehop.',
   },
-  empty: {
-    title: 'Nothing to back up yet',
-    message: 'Add a command first, or restore a backup.',
-  },
   settingsFailed: {
     title: 'Couldn’t back up',
     message: 'This iPhone’s storage didn’t answer. Try again.',
@@ -41,6 +37,10 @@ export const CLOUD_FAILURES: Record<CloudFailure, FailureDescription> = {
   pruneFailed: {
     title: 'Couldn’t remove older backups',
     message: 'The new backup is in iCloud. Cuehop will try again after the next one.',
+  },
+  missing: {
+    title: 'That backup isn’t in iCloud',
+    message: 'It was deleted, or the Apple Account has changed. Back up again.',
   },
   listFailed: {
     title: 'Couldn’t list your backups',

@@ -1,10 +1,16 @@
 import { RECORD_LABELS } from '../../domain/backup/backupFormat';
-import { countChanges } from '../../domain/backup/diffConfigurations';
+import { countChanges, type RecordSummary } from '../../domain/backup/diffConfigurations';
 import type { ImportWarning } from '../../domain/backup/importWarning';
 import type { ImportPlan } from '../../domain/backup/planImport';
 import { MAX_RECORD_COUNT } from '../../domain/model/limits';
 import type { ImportSource } from '../../store/backup/backupSlice';
-import { capitalizeText, formatCount, formatList, quoteName } from '../../utils/formatText';
+import {
+  capitalizeText,
+  formatCount,
+  formatList,
+  formatNumber,
+  quoteName,
+} from '../../utils/formatText';
 
 const RESULT_TITLES: Record<ImportSource, string> = {
   file: 'Backup imported',
@@ -12,15 +18,11 @@ const RESULT_TITLES: Record<ImportSource, string> = {
   undo: 'Previous setup restored',
 };
 
-function formatAmount(records: unknown[]): string {
-  return records.length.toLocaleString('en-GB');
-}
-
 function joinClauses(...clauses: (string | false)[]): string {
   return clauses.filter(Boolean).join(', ');
 }
 
-/** "Adds 3, updates 2, removes nothing". */
+/** "Adds 3 items, updates 2, removes nothing". */
 export function describePlan({ changes, overLimitCollection }: ImportPlan): string {
   if (overLimitCollection) {
     const limit = formatCount(MAX_RECORD_COUNT, RECORD_LABELS[overLimitCollection].toLowerCase());
@@ -30,11 +32,15 @@ export function describePlan({ changes, overLimitCollection }: ImportPlan): stri
     return 'Changes nothing on this iPhone';
   }
   const { added, updated, removed, settings } = changes;
+  // The first count carries the noun.
+  const firstRecords = [added, updated, removed].find((records) => records.length > 0);
+  const formatRecordCount = (records: RecordSummary[]) =>
+    records === firstRecords ? formatCount(records.length, 'item') : formatNumber(records.length);
   return capitalizeText(
     joinClauses(
-      added.length > 0 && `adds ${formatAmount(added)}`,
-      updated.length > 0 && `updates ${formatAmount(updated)}`,
-      `removes ${removed.length > 0 ? formatAmount(removed) : 'nothing'}`,
+      added.length > 0 && `adds ${formatRecordCount(added)}`,
+      updated.length > 0 && `updates ${formatRecordCount(updated)}`,
+      `removes ${removed.length > 0 ? formatRecordCount(removed) : 'nothing'}`,
       settings.length > 0 && `changes ${formatCount(settings.length, 'setting')}`,
     ),
   );
@@ -43,8 +49,12 @@ export function describePlan({ changes, overLimitCollection }: ImportPlan): stri
 export function describeWarning(warning: ImportWarning): string {
   switch (warning.type) {
     case 'danglingScene': {
-      const verb = warning.references.length === 1 ? 'isn’t' : 'aren’t';
-      return `${quoteName(warning.name)} will be switched off: its ${formatList(warning.references)} ${verb} in this backup.`;
+      const name = quoteName(warning.name);
+      const subject = `its ${formatList(warning.references)}`;
+      const isSingular = warning.references.length === 1;
+      return warning.wasEnabled
+        ? `${name} will be switched off: ${subject} ${isSingular ? 'isn’t' : 'aren’t'} in this backup.`
+        : `${name} stays off: ${subject} ${isSingular ? 'is' : 'are'} missing.`;
     }
     case 'duplicateId':
       return `${RECORD_LABELS[warning.collection]} ${quoteName(warning.name)} is in this backup more than once. The newest copy is used.`;
@@ -58,12 +68,14 @@ export function describeResult(source: ImportSource, { changes, warnings }: Impo
   if (countChanges(changes) === 0) {
     return 'Nothing needed changing';
   }
-  const disabledCount = warnings.filter(({ type }) => type === 'danglingScene').length;
+  const disabledCount = warnings.filter(
+    (warning) => warning.type === 'danglingScene' && warning.wasEnabled,
+  ).length;
   const { added, updated, removed } = changes;
   const details = joinClauses(
-    added.length > 0 && `${formatAmount(added)} added`,
-    updated.length > 0 && `${formatAmount(updated)} updated`,
-    removed.length > 0 && `${formatAmount(removed)} removed`,
+    added.length > 0 && `${formatNumber(added.length)} added`,
+    updated.length > 0 && `${formatNumber(updated.length)} updated`,
+    removed.length > 0 && `${formatNumber(removed.length)} removed`,
     disabledCount > 0 && `${formatCount(disabledCount, 'scene')} switched off`,
   );
   return details ? `${RESULT_TITLES[source]}: ${details}` : RESULT_TITLES[source];

@@ -6,7 +6,8 @@ import type { AppThunk } from '../../store/types';
 
 const FAILURE_MESSAGES = {
   readFailed: 'This iPhone’s storage didn’t answer. Restart your iPhone and try again.',
-  shareFailed: 'The file couldn’t be created. Free up some space on this iPhone and try again.',
+  shareFailed:
+    'The file couldn’t be saved or sent. Try another destination, and check that this iPhone has free space.',
 };
 
 /** Returns a function that runs `exportFile` and reports its result. */

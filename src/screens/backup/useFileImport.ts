@@ -2,12 +2,9 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { pickBackupFile } from '../../store/backup/fileThunks';
-import type { PendingImport } from '../../store/backup/importThunks';
 
-/** Returns a function that picks a file and passes it to `openReview`, or explains its rejection. */
-export function useFileImport(
-  openReview: (pendingImport: PendingImport) => void,
-): () => Promise<void> {
+/** Returns a function that picks a file and opens its review, or explains its rejection. */
+export function useFileImport(navigationMethod: 'push' | 'replace' = 'push'): () => Promise<void> {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const { dialogs, haptics } = useServices();
@@ -18,7 +15,8 @@ export function useFileImport(
       return;
     }
     if (result.ok) {
-      openReview({ source: 'file', backup: result.backup, warnings: result.warnings });
+      const { backup, warnings } = result;
+      navigation[navigationMethod]('ImportReview', { source: 'file', backup, warnings });
     } else {
       haptics.play('error');
       await dialogs.alert({ title: 'Nothing was imported', message: result.error.message });

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Configuration } from '../../domain/model/types';
 
+export const UNDO_SNAPSHOT_KEY = 'undoSnapshot';
+
 export const IMPORT_SOURCES = ['file', 'icloud', 'undo'] as const;
 export type ImportSource = (typeof IMPORT_SOURCES)[number];
 
@@ -21,7 +23,7 @@ export const backupSlice = createSlice({
   name: 'backup',
   initialState,
   reducers: {
-    undoSnapshotChanged(state, { payload }: PayloadAction<UndoSnapshot>) {
+    undoSnapshotChanged(state, { payload }: PayloadAction<UndoSnapshot | null>) {
       state.undoSnapshot = payload;
     },
   },

@@ -36,9 +36,10 @@ describe('exportBackup', () => {
 });
 
 describe('exportRawData', () => {
-  test('shares corrupt documents verbatim', async () => {
+  test('shares corrupt documents and the undo snapshot verbatim', async () => {
     const services = createTestServices(configuration);
     services.storage.entries.scenes = '[{"id":';
+    services.storage.entries.undoSnapshot = '{"replacedBy":"file"}';
 
     await runThunk(services, exportRawData());
 
@@ -100,6 +101,14 @@ describe('pickBackupFile on the iOS service', () => {
     const result = await pickBytes('备份 (1).json', Buffer.from(`\ufeff${backupText}`));
 
     expect(result.backup).toMatchObject(configuration);
+  });
+
+  test('names truncation as a cause for a file cut inside a character', async () => {
+    const bytes = Buffer.from(backupText);
+
+    const result = await pickBytes('backup.json', bytes.subarray(0, bytes.indexOf('🚇') + 2));
+
+    expect(result.error.message).toContain('incomplete');
   });
 
   test('identifies UTF-16', async () => {

@@ -8,6 +8,7 @@ import { FileEncodingError, type PickedFile } from '../../services/fileTransfer'
 import { selectConfiguration } from '../configuration/selectors';
 import { CONFIGURATION_KEYS } from '../persistence/documents';
 import type { AppThunk } from '../types';
+import { UNDO_SNAPSHOT_KEY } from './backupSlice';
 
 export type ExportResult = 'shared' | 'cancelled' | 'readFailed' | 'shareFailed';
 
@@ -34,7 +35,7 @@ export function exportBackup(): AppThunk<Promise<ExportResult>> {
 export function exportRawData(): AppThunk<Promise<ExportResult>> {
   return async (dispatch, _getState, { persistence }) => {
     const entries = await persistence
-      .enqueue(({ storage }) => storage.getMany(CONFIGURATION_KEYS))
+      .enqueue(({ storage }) => storage.getMany([...CONFIGURATION_KEYS, UNDO_SNAPSHOT_KEY]))
       .catch(() => null);
     return entries
       ? dispatch(shareFile('cuehop-raw-data', `${JSON.stringify(entries, null, 2)}\n`))

@@ -5,17 +5,20 @@ import { planImport, type ImportMode, type ImportPlan } from '../../domain/backu
 import { EMPTY_CONFIGURATION } from '../../domain/model/defaults';
 import { toTimestamp } from '../../domain/model/timestamps';
 import type { Configuration } from '../../domain/model/types';
+import { selectIsLoaded } from '../persistence/storageSlice';
 import { replaceConfiguration } from '../persistence/storageThunks';
 import { storedConfigurationSchema } from '../persistence/storedSchemas';
 import type { AppThunk } from '../types';
 import {
   IMPORT_SOURCES,
   selectUndoSnapshot,
+  UNDO_SNAPSHOT_KEY,
   undoSnapshotChanged,
   type ImportSource,
   type UndoSnapshot,
 } from './backupSlice';
 import { readDocument } from './readDocument';
+import { replaceUnreadableData } from './recoveryThunks';
 
 /** A valid backup that awaits the user's confirmation. */
 export interface PendingImport {
@@ -24,8 +27,6 @@ export interface PendingImport {
   /** The warnings of `parseBackup`. Those of `planImport` depend on the mode. */
   warnings: ImportWarning[];
 }
-
-const UNDO_SNAPSHOT_KEY = 'undoSnapshot';
 
 const undoSnapshotSchema = v.object({
   replacedBy: v.picklist(IMPORT_SOURCES),
@@ -53,41 +54,50 @@ export function createUndoImport({ configuration, replacedAt }: UndoSnapshot): P
   return { source: 'undo', backup: { ...configuration, exportedAt: replacedAt }, warnings: [] };
 }
 
-/**
- * Writes the imported configuration and the undo snapshot in one transaction, and resolves the
- * plan that it applied. Resolves null if the write failed, which changes nothing.
- */
-export function applyImport(
+/** Writes the imported configuration and the undo snapshot in one transaction. */
+function applyUndoableImport(
   { source, backup }: PendingImport,
   mode: ImportMode,
 ): AppThunk<Promise<ImportPlan | null>> {
   return async (dispatch, _getState, { clock }) => {
-    const outcome: { plan: ImportPlan | null; snapshot?: UndoSnapshot } = { plan: null };
+    const transaction: { plan: ImportPlan | null; snapshot?: UndoSnapshot } = { plan: null };
 
-    function createReplacement(current: Configuration | null) {
-      const plan = planImport(current ?? EMPTY_CONFIGURATION, backup, mode);
-      outcome.plan = plan;
-      if (current === null) {
-        return { configuration: plan.configuration };
-      }
-      // An import without changes keeps the snapshot of the import before it.
-      if (countChanges(plan.changes) === 0) {
-        return { configuration: current };
-      }
-      const replacedAt = toTimestamp(clock.getNowMs());
-      outcome.snapshot = { replacedBy: source, replacedAt, configuration: current };
-      const extraEntries = { [UNDO_SNAPSHOT_KEY]: JSON.stringify(outcome.snapshot) };
-      return { configuration: plan.configuration, extraEntries };
+    await dispatch(
+      replaceConfiguration((current) => {
+        const configuration = current ?? EMPTY_CONFIGURATION;
+        transaction.plan = planImport(configuration, backup, mode);
+        // An import without changes keeps the snapshot of the import before it.
+        if (countChanges(transaction.plan.changes) === 0) {
+          return { configuration };
+        }
+        const replacedAt = toTimestamp(clock.getNowMs());
+        transaction.snapshot = { replacedBy: source, replacedAt, configuration };
+        const extraEntries = { [UNDO_SNAPSHOT_KEY]: JSON.stringify(transaction.snapshot) };
+        return { configuration: transaction.plan.configuration, extraEntries };
+      }),
+    );
+    if (transaction.snapshot) {
+      dispatch(undoSnapshotChanged(transaction.snapshot));
     }
+    return transaction.plan;
+  };
+}
 
+/** Resolves the plan that it applied, or null if the write failed, which changes nothing. */
+export function applyImport(
+  pendingImport: PendingImport,
+  mode: ImportMode,
+): AppThunk<Promise<ImportPlan | null>> {
+  return async (dispatch, getState) => {
     try {
-      await dispatch(replaceConfiguration(createReplacement));
+      if (selectIsLoaded(getState())) {
+        return await dispatch(applyUndoableImport(pendingImport, mode));
+      }
+      const plan = planImport(EMPTY_CONFIGURATION, pendingImport.backup, mode);
+      await dispatch(replaceUnreadableData(plan.configuration));
+      return plan;
     } catch {
       return null;
     }
-    if (outcome.snapshot) {
-      dispatch(undoSnapshotChanged(outcome.snapshot));
-    }
-    return outcome.plan;
   };
 }

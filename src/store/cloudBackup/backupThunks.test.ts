@@ -70,9 +70,18 @@ describe('backUpToCloud', () => {
   test('does not back up empty data', async () => {
     store.dispatch(configurationReplaced(buildConfiguration()));
 
-    await store.dispatch(backUpToCloud());
+    const result = await store.dispatch(backUpToCloud());
 
-    expect([selectCloudFailure(store.getState()), cloud.calls]).toEqual(['empty', []]);
+    expect([result, cloud.calls]).toEqual(['empty', []]);
+  });
+
+  test('stores the installation id before it writes the file', async () => {
+    cloud.createFile = () => new Promise(() => undefined);
+
+    store.dispatch(backUpToCloud());
+    await advanceTimers();
+
+    expect(JSON.parse(services.storage.entries.cloudSettings).installationId).not.toBeNull();
   });
 
   test('backs up while local writes fail', async () => {
@@ -99,6 +108,15 @@ describe('a pending upload', () => {
 
   test('does not move lastBackupAt', () => {
     expect(getLastBackupAt()).toBeNull();
+  });
+
+  test('counts as the last backup if it completes before a later one fails', async () => {
+    cloud.completeUploads();
+    cloud.uploadError = 'storageFull';
+
+    await store.dispatch(backUpToCloud());
+
+    expect(getLastBackupAt()).toBe('2027-01-12T08:42:00.000Z');
   });
 
   test('moves lastBackupAt once it completes, also after a restart', async () => {
@@ -203,12 +221,23 @@ describe('backUpIfDue', () => {
       expect(await countBackupsAfter(24 * HOUR_MS)).toBe(2);
     });
 
-    test('makes no iCloud call for unchanged data', async () => {
+    test('does not back up unchanged data', async () => {
+      expect(await countBackupsAfter(48 * HOUR_MS)).toBe(1);
+    });
+
+    test('calls iCloud at most once in 24 hours for unchanged data', async () => {
+      await countBackupsAfter(48 * HOUR_MS);
       cloud.calls.length = 0;
 
-      await countBackupsAfter(48 * HOUR_MS);
+      await countBackupsAfter(23 * HOUR_MS);
 
       expect(cloud.calls).toEqual([]);
+    });
+
+    test('backs up unchanged data that iCloud no longer holds', async () => {
+      cloud.container.files.clear();
+
+      expect(await countBackupsAfter(24 * HOUR_MS)).toBe(1);
     });
 
     test('backs up changed data after the clock went back by a year', async () => {

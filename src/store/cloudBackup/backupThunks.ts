@@ -11,18 +11,18 @@ import {
   selectCloudFailure,
   selectIsBackingUp,
   selectIsUploadPending,
-  selectUploadFailure,
   uploadFailureChanged,
   type BackupFailure,
 } from './cloudBackupSlice';
 import { hasCloudErrorCode } from './hasCloudErrorCode';
 import { loadCloudSettings, saveCloudSettings } from './settingsThunks';
+import { verifyLatestBackup } from './statusThunks';
 import { refreshUploadStatus } from './uploadThunks';
 
 const AUTOMATIC_BACKUP_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 /** `ignored`: another backup was in progress. `failed`: `selectCloudFailure` has the cause. */
-export type BackupResult = 'uploaded' | 'pending' | 'failed' | 'ignored';
+export type BackupResult = 'uploaded' | 'pending' | 'empty' | 'failed' | 'ignored';
 
 function getWriteFailure(error: unknown): BackupFailure {
   if (hasCloudErrorCode(error, 'unavailable')) {
@@ -35,9 +35,6 @@ function getWriteFailure(error: unknown): BackupFailure {
 function createBackupFile(): AppThunk<Promise<BackupFailure | null>> {
   return async (dispatch, getState, { clock, cloudBackup, createId }) => {
     const configuration = selectConfiguration(getState());
-    if (countRecords(configuration) === 0) {
-      return 'empty';
-    }
     const settings = await dispatch(loadCloudSettings());
     if (!settings) {
       return 'settingsFailed';
@@ -50,6 +47,8 @@ function createBackupFile(): AppThunk<Promise<BackupFailure | null>> {
       if (!(await cloudBackup.isAvailable())) {
         return 'unavailable';
       }
+      // Stored first, so that the file stays this installation's if iOS ends the app after the write.
+      await dispatch(saveCloudSettings({ installationId }));
       await cloudBackup.createFile(fileName, serializeBackup(configuration, nowMs));
     } catch (error) {
       return getWriteFailure(error);
@@ -64,7 +63,7 @@ function createBackupFile(): AppThunk<Promise<BackupFailure | null>> {
     };
     dispatch(uploadFailureChanged(null));
     // The backup is valid even if this write fails. The next save writes all the settings again.
-    await dispatch(saveCloudSettings({ installationId, latestBackup }));
+    await dispatch(saveCloudSettings({ latestBackup }));
     return null;
   };
 }
@@ -74,7 +73,12 @@ export function backUpToCloud(): AppThunk<Promise<BackupResult>> {
     if (selectIsBackingUp(getState())) {
       return 'ignored';
     }
+    if (countRecords(selectConfiguration(getState())) === 0) {
+      return 'empty';
+    }
     dispatch(backupStarted());
+    // Counts a previous backup that has uploaded since the last check, before this one supersedes it.
+    await dispatch(refreshUploadStatus());
     const failure = await dispatch(createBackupFile());
     if (!failure) {
       await dispatch(refreshUploadStatus());
@@ -88,29 +92,36 @@ export function backUpToCloud(): AppThunk<Promise<BackupResult>> {
   };
 }
 
-/** Backs up if the setting is on, the latest backup is 24 hours old and the data has changed. */
+/** Uses the absolute age, so that a timestamp in the future does not block later backups. */
+function isWithinInterval(timestamp: string | null | undefined, nowMs: number): boolean {
+  return timestamp ? Math.abs(nowMs - Date.parse(timestamp)) < AUTOMATIC_BACKUP_INTERVAL_MS : false;
+}
+
+/**
+ * Backs up if the setting is on, the latest backup is 24 hours old, and either the data has
+ * changed or iCloud no longer lists that backup.
+ */
 export function backUpIfDue(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const settings = await dispatch(loadCloudSettings());
-    const configuration = selectConfiguration(getState());
-    if (!settings?.isAutomatic || countRecords(configuration) === 0) {
+    const nowMs = clock.getNowMs();
+    if (!settings?.isAutomatic || isWithinInterval(settings.latestBackup?.createdAt, nowMs)) {
+      return;
+    }
+    if (settings.latestBackup?.fingerprint !== getFingerprint(selectConfiguration(getState()))) {
+      await dispatch(backUpToCloud());
+      return;
+    }
+    if (isWithinInterval(settings.verifiedAt, nowMs)) {
       return;
     }
 
-    const { latestBackup } = settings;
-    if (latestBackup) {
-      // The absolute age, so that a backup dated in the future does not block later ones.
-      const ageMs = Math.abs(clock.getNowMs() - Date.parse(latestBackup.createdAt));
-      if (ageMs < AUTOMATIC_BACKUP_INTERVAL_MS) {
-        return;
-      }
-      await dispatch(refreshUploadStatus());
-      // A file that was removed before its upload has no status, and must be written again.
-      const isFileMissing = selectUploadFailure(getState()) === 'statusFailed';
-      if (latestBackup.fingerprint === getFingerprint(configuration) && !isFileMissing) {
-        return;
-      }
+    await dispatch(refreshUploadStatus());
+    const presence = await dispatch(verifyLatestBackup());
+    if (presence === 'missing') {
+      await dispatch(backUpToCloud());
+    } else if (presence === 'listed') {
+      await dispatch(saveCloudSettings({ verifiedAt: toTimestamp(nowMs) }));
     }
-    await dispatch(backUpToCloud());
   };
 }

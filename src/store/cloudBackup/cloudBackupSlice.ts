@@ -13,15 +13,16 @@ export interface CloudSettings {
   installationId: string | null;
   isAutomatic: boolean;
   latestBackup: LatestBackup | null;
+  /** When the automatic check last found the latest backup in iCloud. */
+  verifiedAt: string | null;
 }
 
 /** Why the latest attempt created no file. */
-export type BackupFailure =
-  'empty' | 'settingsFailed' | 'unavailable' | 'storageFull' | 'writeFailed';
+export type BackupFailure = 'settingsFailed' | 'unavailable' | 'storageFull' | 'writeFailed';
 
 /** What went wrong after the latest file was created. */
 export type UploadFailure =
-  'unavailable' | 'statusFailed' | 'storageFull' | 'uploadFailed' | 'pruneFailed';
+  'unavailable' | 'statusFailed' | 'storageFull' | 'uploadFailed' | 'pruneFailed' | 'missing';
 
 interface CloudBackupState {
   /** Null until `loadCloudSettings` has read them. */
@@ -53,6 +54,11 @@ export const cloudBackupSlice = createSlice({
       state.isBackingUp = false;
       state.backupFailure = payload;
     },
+    cloudBecameAvailable(state) {
+      if (state.backupFailure === 'unavailable') {
+        state.backupFailure = null;
+      }
+    },
     uploadFailureChanged(state, { payload }: PayloadAction<UploadFailure | null>) {
       state.uploadFailure = payload;
     },
@@ -70,8 +76,13 @@ export const cloudBackupSlice = createSlice({
   },
 });
 
-export const { cloudSettingsChanged, backupStarted, backupEnded, uploadFailureChanged } =
-  cloudBackupSlice.actions;
+export const {
+  cloudSettingsChanged,
+  backupStarted,
+  backupEnded,
+  cloudBecameAvailable,
+  uploadFailureChanged,
+} = cloudBackupSlice.actions;
 export const {
   selectCloudSettings,
   selectInstallationId,

@@ -1,6 +1,6 @@
 import { parseCloudListing, type CloudFile } from '../../domain/backup/cloudFiles';
 import { parseBackup } from '../../domain/backup/parseBackup';
-import type { CloudBackup } from '../../services/cloudBackup';
+import type { CloudBackup, CloudFileStatus } from '../../services/cloudBackup';
 import type { PendingImport } from '../backup/importThunks';
 import type { AppThunk } from '../types';
 import { hasCloudErrorCode } from './hasCloudErrorCode';
@@ -9,6 +9,7 @@ import { pollUntil } from './pollUntil';
 const POLL_TIMEOUT_MS = 30_000;
 const LISTING_POLL_INTERVAL_MS = 1000;
 const DOWNLOAD_POLL_INTERVAL_MS = 500;
+const MAX_CONSECUTIVE_LISTING_FAILURES = 3;
 
 export type ListingResult = 'complete' | 'unavailable' | 'listFailed';
 
@@ -17,6 +18,14 @@ export type DownloadFailure =
 
 export type DownloadResult =
   { ok: true; pendingImport: PendingImport } | { ok: false; failure: DownloadFailure };
+
+/** A call can fail while iCloud replaces a placeholder, so a poll retries all but `unavailable`. */
+function ignoreTransientError(error: unknown): null {
+  if (hasCloudErrorCode(error, 'unavailable')) {
+    throw error;
+  }
+  return null;
+}
 
 /**
  * Passes each listing to `onListing` until the timeout. It does not stop at the first file,
@@ -27,12 +36,16 @@ export function watchCloudFiles(
   signal: AbortSignal,
 ): AppThunk<Promise<ListingResult>> {
   return async (_dispatch, _getState, { cloudBackup }) => {
+    let failureCount = 0;
+
+    /** Resolves whether the listing has failed too often to continue. */
     async function reportListing() {
-      const fileNames = await cloudBackup.listFileNames();
-      if (!signal.aborted) {
+      const fileNames = await cloudBackup.listFileNames().catch(ignoreTransientError);
+      failureCount = fileNames ? 0 : failureCount + 1;
+      if (fileNames && !signal.aborted) {
         onListing(parseCloudListing(fileNames));
       }
-      return false;
+      return failureCount >= MAX_CONSECUTIVE_LISTING_FAILURES;
     }
 
     try {
@@ -41,7 +54,7 @@ export function watchCloudFiles(
       }
       const intervalMs = LISTING_POLL_INTERVAL_MS;
       await pollUntil(reportListing, { intervalMs, timeoutMs: POLL_TIMEOUT_MS, signal });
-      return 'complete';
+      return failureCount > 0 ? 'listFailed' : 'complete';
     } catch (error) {
       return hasCloudErrorCode(error, 'unavailable') ? 'unavailable' : 'listFailed';
     }
@@ -54,18 +67,27 @@ async function downloadFile(
   fileName: string,
   signal: AbortSignal,
 ): Promise<boolean> {
-  let status = await cloudBackup.getFileStatus(fileName);
-  if (!status.isDownloaded) {
+  const getStatus = (): Promise<CloudFileStatus | null> =>
+    cloudBackup.getFileStatus(fileName).catch(ignoreTransientError);
+
+  let status = await getStatus();
+  if (!status?.isDownloaded) {
+    // iCloud can keep reporting the previous attempt's error during a new download.
+    let isErrorStale = Boolean(status?.hasDownloadFailed);
     await cloudBackup.startDownload(fileName);
     await pollUntil(
       async () => {
-        status = await cloudBackup.getFileStatus(fileName);
-        return status.isDownloaded || status.hasDownloadFailed;
+        status = await getStatus();
+        if (!status) {
+          return false;
+        }
+        isErrorStale &&= status.hasDownloadFailed;
+        return status.isDownloaded || (status.hasDownloadFailed && !isErrorStale);
       },
       { intervalMs: DOWNLOAD_POLL_INTERVAL_MS, timeoutMs: POLL_TIMEOUT_MS, signal },
     );
   }
-  return status.isDownloaded;
+  return status?.isDownloaded ?? false;
 }
 
 /** Downloads and validates a backup without changing any data. Ignore the result after an abort. */

@@ -3,12 +3,13 @@ import { readDocument } from '../backup/readDocument';
 import type { AppThunk } from '../types';
 import { cloudSettingsChanged, selectCloudSettings, type CloudSettings } from './cloudBackupSlice';
 
-const CLOUD_SETTINGS_KEY = 'cloudSettings';
+export const CLOUD_SETTINGS_KEY = 'cloudSettings';
 
-const DEFAULT_SETTINGS: CloudSettings = {
+export const DEFAULT_CLOUD_SETTINGS: CloudSettings = {
   installationId: null,
   isAutomatic: false,
   latestBackup: null,
+  verifiedAt: null,
 };
 
 const cloudSettingsSchema = v.object({
@@ -23,6 +24,7 @@ const cloudSettingsSchema = v.object({
       isUploaded: v.boolean(),
     }),
   ),
+  verifiedAt: v.nullable(v.string()),
 });
 
 /** Reads the settings once. Resolves null if the read fails, and the next call reads again. */
@@ -31,9 +33,14 @@ export function loadCloudSettings(): AppThunk<Promise<CloudSettings | null>> {
     if (!selectCloudSettings(getState())) {
       await persistence
         .enqueue(async ({ storage }) => {
-          const stored = await readDocument(storage, CLOUD_SETTINGS_KEY, cloudSettingsSchema);
+          const storedSettings = await readDocument(
+            storage,
+            CLOUD_SETTINGS_KEY,
+            cloudSettingsSchema,
+          );
           // A concurrent call may have loaded and changed the settings during the read.
-          const settings = selectCloudSettings(getState()) ?? stored ?? DEFAULT_SETTINGS;
+          const settings =
+            selectCloudSettings(getState()) ?? storedSettings ?? DEFAULT_CLOUD_SETTINGS;
           dispatch(cloudSettingsChanged(settings));
         })
         .catch(() => undefined);
