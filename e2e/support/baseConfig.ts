@@ -7,7 +7,7 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
-const viteOptions = `--config dev/vite.config.mts --outDir ../build/preview-${port}`;
+const viteOptions = '--config dev/vite.config.mts --outDir ../build/preview';
 
 function findChromium(): string {
   const executablePath =
@@ -19,7 +19,7 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** Every output path includes the port, so that runs on different ports are independent. */
+/** Vite allows one preview server per project, so browser runs cannot overlap. */
 export const baseConfig: PlaywrightTestConfig = {
   fullyParallel: true,
   workers: 2,
@@ -27,7 +27,7 @@ export const baseConfig: PlaywrightTestConfig = {
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 10_000 },
-  outputDir: path.join(PROJECT_DIRECTORY, 'test-results', String(port)),
+  outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
   use: {
     baseURL: `http://localhost:${port}`,
     locale: 'en-GB',

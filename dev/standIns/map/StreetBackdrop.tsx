@@ -12,6 +12,7 @@ const ROAD_LAYERS = [
   { className: 'map-street', spacing: 140, width: 8, minWidthPx: 1, maxWidthPx: 7 },
   { className: 'map-avenue', spacing: 900, width: 15, minWidthPx: 2, maxWidthPx: 12 },
   { className: 'map-avenue', spacing: 11_000, width: 24, minWidthPx: 3, maxWidthPx: 14 },
+  { className: 'map-street', spacing: 600_000, width: 24, minWidthPx: 1, maxWidthPx: 7 },
 ];
 const PARK_SPACING = 520;
 const PARK_PROBABILITY = 0.55;

@@ -9,9 +9,10 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
+import { replaceUnreadableData } from '../../store/backup/recoveryThunks';
 import type { LoadFailure } from '../../store/persistence/documents';
 import { selectLoadFailure } from '../../store/persistence/storageSlice';
-import { loadConfiguration, replaceConfiguration } from '../../store/persistence/storageThunks';
+import { loadConfiguration } from '../../store/persistence/storageThunks';
 import { RecoveryBackupActions } from '../backup/RecoveryBackupActions';
 
 const DESCRIPTIONS: Record<LoadFailure, { title: string; message: string }> = {
@@ -58,8 +59,8 @@ export function RecoveryScreen() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dispatch(replaceConfiguration(() => ({ configuration: EMPTY_CONFIGURATION }))).catch(
-        () => showError('Nothing was erased. Free up some space on this iPhone and try again.'),
+      await dispatch(replaceUnreadableData(EMPTY_CONFIGURATION)).catch(() =>
+        showError('Nothing was erased. Free up some space on this iPhone and try again.'),
       );
     }
   }
