@@ -1,6 +1,7 @@
 import { truncateToCodePoints } from '../model/codePoints';
 import { MAX_FILE_SIZE_BYTES, MAX_RECORD_COUNT, MAX_TITLE_LENGTH } from '../model/limits';
-import { RECORD_LABELS, type CollectionName } from './backupFormat';
+import type { CollectionName } from '../model/types';
+import { RECORD_LABELS } from './backupFormat';
 
 const FILE_ERROR_MESSAGES = {
   readFailed: 'This file couldn’t be opened. If it’s in a cloud drive, download it and try again.',

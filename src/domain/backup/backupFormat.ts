@@ -1,4 +1,4 @@
-import type { Command, Configuration, Place, Scene } from '../model/types';
+import type { CollectionName, Command, Configuration, Place, Scene } from '../model/types';
 
 export const BACKUP_FORMAT = 'launcher-backup';
 export const BACKUP_VERSION = 1;
@@ -11,7 +11,6 @@ export interface Backup extends Configuration {
 }
 
 export const COLLECTION_NAMES = ['commands', 'places', 'scenes'] as const;
-export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
 export type BackupRecord = Command | Place | Scene;
 

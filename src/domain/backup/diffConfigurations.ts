@@ -1,11 +1,6 @@
 import { indexById } from '../model/indexById';
-import type { Configuration } from '../model/types';
-import {
-  COLLECTION_NAMES,
-  getRecordName,
-  type BackupRecord,
-  type CollectionName,
-} from './backupFormat';
+import type { CollectionName, Configuration } from '../model/types';
+import { COLLECTION_NAMES, getRecordName, type BackupRecord } from './backupFormat';
 
 /** The settings that an import can change. */
 export const PORTABLE_SETTINGS = ['defaultCommandId', 'showLocationCard'] as const;

@@ -1,5 +1,4 @@
-import type { DanglingReference } from '../model/types';
-import type { CollectionName } from './backupFormat';
+import type { CollectionName, DanglingReference } from '../model/types';
 
 export type ImportWarning =
   | { type: 'duplicateId'; collection: CollectionName; name: string }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { MAX_FILE_SIZE_BYTES, MAX_RECORD_COUNT } from '../model/limits';
 import { commandSchema, placeSchema, sceneSchema } from '../model/recordSchemas';
+import type { CollectionName } from '../model/types';
 import {
   createFieldError,
   createFileError,
@@ -8,13 +9,7 @@ import {
   createRecordError,
   type BackupError,
 } from './backupErrors';
-import {
-  BACKUP_VERSION,
-  getRecordName,
-  type Backup,
-  type BackupRecord,
-  type CollectionName,
-} from './backupFormat';
+import { BACKUP_VERSION, getRecordName, type Backup, type BackupRecord } from './backupFormat';
 import { envelopeSchema, headerSchema } from './backupSchema';
 import type { ImportWarning } from './importWarning';
 import { mergeRecords } from './mergeRecords';

@@ -1,7 +1,7 @@
 import { findById } from '../model/indexById';
 import { MAX_RECORD_COUNT } from '../model/limits';
-import type { Configuration, Scene } from '../model/types';
-import { COLLECTION_NAMES, type CollectionName } from './backupFormat';
+import type { CollectionName, Configuration, Scene } from '../model/types';
+import { COLLECTION_NAMES } from './backupFormat';
 import { diffConfigurations, type ConfigurationChanges } from './diffConfigurations';
 import type { ImportWarning } from './importWarning';
 import { mergeRecords } from './mergeRecords';
