@@ -91,7 +91,7 @@ captureScreen('backup-review-undo', {}, async (page) => {
   await reviewBackup(page, editedBackup);
   await page.getByRole('button', { name: 'Merge', exact: true }).click();
   await clickButton(page, 'Undo last import');
-  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await page.getByText('Backup imported').waitFor({ state: 'hidden' });
 });
 
 captureScreen('backup-import-rejected', {}, async (page) => {
@@ -164,7 +164,7 @@ captureScreen('backup-restore-none', {}, async (page) => {
 captureScreen('backup-restore-list', { icloudBackups: 'otherDevice' }, async (page) => {
   await backUp(page, 'Last backup');
   await clickButton(page, 'Restore from iCloud');
-  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await page.getByText('Backed up to iCloud').waitFor({ state: 'hidden' });
 });
 
 for (const [name, parameters, expectedText] of [
