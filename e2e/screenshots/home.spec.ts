@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { longPress } from '../support/gestures';
 import { sendLink } from '../support/preview';
-import { clickButton, getButton } from '../support/controls';
+import { clickButton, getButton, openTab } from '../support/controls';
 import { buildCommand, buildConfiguration } from '../../dev/testing/builders';
 
 const SATURDAY_NOON = '2027-01-16T12:00:00+00:00';
@@ -49,12 +49,11 @@ captureScreen('recovery-corrupt', { dataset: 'corrupt' }, (page) => clickButton(
 captureScreen('recovery-newer-version', { dataset: 'newerVersion' });
 captureScreen('recovery-read-failed', { storageState: 'readFailure' });
 captureScreen('recovery-render-error', {}, async (page) => {
+  // The list of places throws without a collator. React logs the error that it catches.
   await page.evaluate(() => {
     console.error = () => undefined;
-    const { clock } = window.preview.services;
-    clock.getUtcOffsetMinutes = () => {
-      throw new Error('getUtcOffsetMinutes failed');
-    };
+    Intl.Collator = undefined;
   });
-  await getButton(page, /Updated/).click();
+  await openTab(page, 'Settings');
+  await clickButton(page, /^Places/);
 });

@@ -116,7 +116,7 @@ captureScreen('week-large', { dataset: 'large', clockFormat: '12h' }, (page) =>
   clickThrough(page, /See week/),
 );
 captureScreen('week-day-list', EDGE_CASES, async (page) => {
-  await clickThrough(page, /See week/, 'Thursday 10:00–10:15, Stand-up');
+  await clickThrough(page, /See week/, /^Thursday 10:00–10:15/);
   await page.getByTestId('day-segments').scrollIntoViewIfNeeded();
 });
 

@@ -1,4 +1,5 @@
-import { formatAccuracy, isAccuracyLow } from '../utils/formatLocation';
+import { isAccuracyLow } from '../domain/routing/fixRules';
+import { formatAccuracy } from '../utils/formatLocation';
 import { joinDetails } from '../utils/formatText';
 import { Badge } from './Badge';
 

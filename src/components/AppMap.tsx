@@ -8,10 +8,9 @@ import { selectMapDatum } from '../store/location/positionSelectors';
 export function AppMap({ region, marker, onLongPress, onRegionChange, ...mapProps }: MapViewProps) {
   const { MapView } = useNativeViews();
   const { convertToMap, convertFromMap } = useAppSelector(selectMapDatum);
-  const mapRegion = useMemo(
-    () => ({ ...region, center: convertToMap(region.center) }),
-    [convertToMap, region],
-  );
+  const { lat, lon } = useMemo(() => convertToMap(region.center), [convertToMap, region]);
+  // A new object moves the camera, so a change of datum that shifts nothing must not create one.
+  const mapRegion = useMemo(() => ({ ...region, center: { lat, lon } }), [lat, lon, region]);
   const mapMarker = useMemo(
     () => marker && { ...marker, coordinate: convertToMap(marker.coordinate) },
     [convertToMap, marker],

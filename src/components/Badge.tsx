@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon, isFloating, style }: Badg
     <View
       style={[
         styles.badge,
-        { backgroundColor: colors[fill] },
+        { backgroundColor: colors[isFloating && tone === 'neutral' ? 'surface' : fill] },
         isFloating && [styles.floating, { boxShadow: `0 1px 8px ${colors.shadow}` }],
         style,
       ]}

@@ -1,3 +1,4 @@
+import createEmojiRegex from 'emoji-regex';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { FONTS, TILE_SIZE } from '../constants/theme';
@@ -15,7 +16,14 @@ const SHEEN_COLORS = ['rgba(255, 255, 255, 0.2)', 'rgba(255, 255, 255, 0)'];
 
 /** The emoji, or else the title's first character. */
 export function getTileGlyph({ title, icon }: Pick<Command, 'title' | 'icon'>): string {
-  return icon || truncateToCodePoints(title.trim(), 1).toUpperCase();
+  if (icon) {
+    return icon;
+  }
+  // A flag or a family is several code points.
+  const emojiMatch = createEmojiRegex().exec(title.trim());
+  return emojiMatch?.index === 0
+    ? emojiMatch[0]
+    : truncateToCodePoints(title.trim(), 1).toUpperCase();
 }
 
 function getFrameStyle(size: number) {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CARD_PADDING, RADII } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './tones';
 
@@ -20,18 +20,36 @@ interface NoticeProps {
   message: string;
   /** A compact button at the end. */
   action?: ReactNode;
+  /** Limits Dynamic Type where the notice does not scroll. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Notice({ tone = 'warning', icon, title, message, action, style }: NoticeProps) {
+export function Notice({
+  tone = 'warning',
+  icon,
+  title,
+  message,
+  action,
+  maxFontScale = MAX_FONT_SCALE,
+  style,
+}: NoticeProps) {
   const { colors } = useTheme();
   const { fill, text } = TONES[tone];
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }, style]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={title ? 24 : 20} color={text} />
       <View accessible style={styles.text}>
-        {title ? <AppText variant="rowTitle">{title}</AppText> : null}
-        <AppText variant={title ? 'caption' : 'secondary'} color={title ? 'textSecondary' : text}>
+        {title ? (
+          <AppText variant="rowTitle" maxFontSizeMultiplier={maxFontScale}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText
+          variant={title ? 'caption' : 'secondary'}
+          color={title ? 'textSecondary' : text}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {message}
         </AppText>
       </View>

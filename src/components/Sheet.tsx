@@ -3,9 +3,10 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../constants/theme';
 import { useStackNavigation } from '../hooks/useStackNavigation';
 import { createThemedStyles } from '../hooks/useTheme';
@@ -46,21 +47,29 @@ export function SheetFrame({ children }: { children: ReactNode }) {
   const navigation = useStackNavigation();
   const { top } = useSafeAreaInsets();
 
-  function closeScreen() {
-    if (navigation.isFocused()) {
+  const isFocused = useIsFocused();
+  const [isClosed, setIsClosed] = useState(false);
+  const closeScreen = () => setIsClosed(true);
+  // The write-failure banner reduces `top`, but a native modal covers the banner.
+  const statusBarHeight = Math.max(top, initialWindowMetrics?.insets.top ?? 0);
+
+  // Another screen can open during the closing animation. Left behind, this one would take every touch.
+  useEffect(() => {
+    if (isClosed && isFocused) {
       navigation.goBack();
     }
-  }
+  }, [isClosed, isFocused, navigation]);
 
   return (
-    <View onAccessibilityEscape={closeScreen} style={styles.container}>
+    // A flattened view would not receive VoiceOver's escape gesture.
+    <View collapsable={false} onAccessibilityEscape={closeScreen} style={styles.container}>
       <BottomSheet
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
-        topInset={top + MIN_BACKDROP_HEIGHT}
+        topInset={statusBarHeight + MIN_BACKDROP_HEIGHT}
         backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}

@@ -35,9 +35,10 @@ export function ToastHost() {
     <View style={styles.layer}>
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
         <View style={[styles.layer, { paddingTop: top + 6 }]}>
-          <View accessible role="status" style={styles.toast}>
+          <View role="status" style={styles.toast}>
             <Icon name="check-circle" size={18} color="accentText" />
-            <AppText variant="secondary" weight="medium" style={styles.message}>
+            {/* It is announced. As an element it would take VoiceOver's focus, then vanish. */}
+            <AppText accessible={false} variant="secondary" weight="medium" style={styles.message}>
               {toast.message}
             </AppText>
           </View>

@@ -33,6 +33,7 @@ function Banner() {
     <View style={[styles.banner, { paddingTop: top }]}>
       <Notice
         tone="danger"
+        maxFontScale={1.3}
         title={TITLE}
         message={message}
         action={

@@ -2,6 +2,8 @@ import type { SceneDraft } from '../domain/model/types';
 import { COMMAND_COLORS } from './theme';
 
 interface SceneTemplate {
+  /** Replaces the editor's hint under "Anywhere". */
+  placeHint?: string;
   icon: string;
   color: string;
   draft: Pick<SceneDraft, 'name' | 'weekdays' | 'startMinute' | 'endMinute' | 'priority'>;
@@ -11,6 +13,7 @@ const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 export const sceneTemplates: SceneTemplate[] = [
   {
+    placeHint: 'Add your home, to match only there',
     icon: '🚇',
     color: COMMAND_COLORS.green,
     draft: {
@@ -22,6 +25,7 @@ export const sceneTemplates: SceneTemplate[] = [
     },
   },
   {
+    placeHint: 'Add your office, to match only there',
     icon: '💼',
     color: COMMAND_COLORS.purple,
     draft: {

@@ -14,10 +14,10 @@ export function useDiscardGuard(): DiscardGuard {
   const navigation = useStackNavigation();
   const { dialogs } = useServices();
   const [isDirty, setIsDirty] = useState(false);
-  const isExitAllowed = useRef(false);
+  const isExitAllowedRef = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
-    if (isExitAllowed.current) {
+    if (isExitAllowedRef.current) {
       navigation.dispatch(data.action);
       return;
     }
@@ -34,7 +34,7 @@ export function useDiscardGuard(): DiscardGuard {
   return {
     setIsDirty,
     allowExit() {
-      isExitAllowed.current = true;
+      isExitAllowedRef.current = true;
     },
   };
 }

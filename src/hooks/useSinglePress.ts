@@ -4,11 +4,11 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Wraps `onPress` so that a double tap calls it once. */
 export function useSinglePress(onPress: (() => void) | undefined): () => void {
-  const lastPressMs = useRef(-Infinity);
+  const lastPressMsRef = useRef(-Infinity);
   return () => {
     const nowMs = Date.now();
-    if (Math.abs(nowMs - lastPressMs.current) >= DOUBLE_TAP_INTERVAL_MS) {
-      lastPressMs.current = nowMs;
+    if (Math.abs(nowMs - lastPressMsRef.current) >= DOUBLE_TAP_INTERVAL_MS) {
+      lastPressMsRef.current = nowMs;
       onPress?.();
     }
   };

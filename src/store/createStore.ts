@@ -14,6 +14,7 @@ export function createStore(services: Services) {
     ...services,
     persistence: createPersistence(services.storage),
     fixSource: createFixSource(services.locationProvider, services.clock),
+    latestRun: {},
   };
   const store = configureStore({
     reducer: rootReducer,

@@ -3,6 +3,7 @@ import { createStore, type AppStore } from './createStore';
 import { appStateChanged } from './device/deviceSlice';
 import { refreshTime } from './device/refreshTime';
 import { refreshAuthorization } from './location/locationThunks';
+import { selectLoadFailure } from './persistence/storageSlice';
 import { loadConfiguration } from './persistence/storageThunks';
 import { launchCompleted } from './routing/routingSlice';
 import { runLink } from './routing/runTrigger';
@@ -23,12 +24,21 @@ function trackAppState(): AppThunk {
 
 /** Loads storage and runs the links that arrive meanwhile. Only then may the screens mount. */
 function launchApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { linkSource }) => {
+  return async (dispatch, getState, { linkSource }) => {
     const storageLoad = dispatch(loadConfiguration());
     let pendingWork: Promise<unknown> = storageLoad;
 
+    async function runAfterLoad(url: string) {
+      await storageLoad;
+      // A failed read can be transient, and must not disable every later link.
+      if (selectLoadFailure(getState()) === 'readFailed') {
+        await dispatch(loadConfiguration());
+      }
+      await dispatch(runLink(url));
+    }
+
     function handleLink(url: string) {
-      pendingWork = Promise.all([pendingWork, storageLoad.then(() => dispatch(runLink(url)))]);
+      pendingWork = Promise.all([pendingWork, runAfterLoad(url)]);
     }
 
     linkSource.subscribe(handleLink);

@@ -1,5 +1,6 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '../services/services';
+import type { ForegroundGuard } from './device/createForegroundGuard';
 import type { FixSource } from './location/createFixSource';
 import type { Persistence } from './persistence/createPersistence';
 import type { rootReducer } from './rootReducer';
@@ -10,6 +11,8 @@ export type RootState = ReturnType<typeof rootReducer>;
 export interface ThunkContext extends Services {
   persistence: Persistence;
   fixSource: FixSource;
+  /** The guard of the latest trigger's run. */
+  latestRun: { guard?: ForegroundGuard };
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;

@@ -6,7 +6,7 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { CommandTemplate } from '../constants/appCatalog';
-import type { PlaceDraft, SceneDraft } from '../domain/model/types';
+import type { PlaceDraft, Scene, SceneDraft } from '../domain/model/types';
 import type { RouteFailure } from '../store/routing/routingSlice';
 import type { BackupRoutes } from './backupRoutes';
 
@@ -40,7 +40,8 @@ export type StackParamList = BackupRoutes & {
   Scenes: undefined;
   SceneEditor: {
     sceneId?: string;
-    template?: Partial<SceneDraft>;
+    template?: Partial<Scene>;
+    placeHint?: string;
     pickedValues?: Partial<SceneDraft>;
   };
   Week: undefined;

@@ -1,9 +1,10 @@
-import type { Place } from '../domain/model/types';
+import type { DanglingReference, Place } from '../domain/model/types';
 import type { RankingRule } from '../domain/routing/compareScenes';
 import type { SceneExplanation } from '../domain/routing/explainScenes';
 import type { TimeFormatter } from './createTimeFormatter';
 import { formatDistance } from './formatLocation';
 import { getWeekdayName } from './formatSchedule';
+import { formatList, formatNumber } from './formatText';
 
 /** Completes "<the outranking scene> …". */
 export const RANKING_RULE_PHRASES: Record<RankingRule, string> = {
@@ -13,6 +14,10 @@ export const RANKING_RULE_PHRASES: Record<RankingRule, string> = {
   updatedAt: 'wins the tie by being edited later',
   id: 'is tied and comes first in the list',
 };
+
+export function describeDanglingReferences(references: DanglingReference[]): string {
+  return `Lost its ${formatList(references)} in an import`;
+}
 
 /** The condition that fails, or for a matching scene its distance from its place, if any. */
 export function describeMatch(
@@ -28,7 +33,9 @@ export function describeMatch(
     case 'outranked':
       return distance;
     case 'disabled':
-      return 'Switched off';
+      return scene.danglingReferences
+        ? describeDanglingReferences(scene.danglingReferences)
+        : 'Switched off';
     case 'wrongDay':
       return `Not on ${getWeekdayName(weekday)}s`;
     case 'notStarted':
@@ -36,7 +43,7 @@ export function describeMatch(
     case 'ended':
       return `Ended at ${formatMinute(scene.endMinute ?? 0)}`;
     case 'tooFar':
-      return `${distance}, needs ${formatDistance(scene.radiusM)}`;
+      return `${distance}, needs ${formatNumber(scene.radiusM)}\u00a0m`;
     case 'locationUnavailable':
       return `Needs ${placeName}: location unavailable`;
   }

@@ -1,21 +1,17 @@
+import { IMPRECISE_LOCATION_NOTE } from '../constants/messages';
 import type { Coordinate } from '../domain/geo/coordinate';
-
-/** Above this, the accuracy hint turns amber. */
-const LOW_ACCURACY_THRESHOLD_M = 100;
-
-export function isAccuracyLow(accuracyM: number): boolean {
-  return accuracyM > LOW_ACCURACY_THRESHOLD_M;
-}
+import { isAccuracyLow } from '../domain/routing/fixRules';
+import { formatNumber } from './formatText';
 
 /** Rounds up, so that an amber hint never reads "±100 m". */
 export function formatAccuracy(accuracyM: number): string {
-  return `±${Math.ceil(accuracyM).toLocaleString('en-GB')} m`;
+  return `±${formatNumber(Math.ceil(accuracyM))} m`;
 }
 
 /** The advice for an inaccurate fix. Moving outdoors does not help with Precise Location off. */
 export function getAccuracyAdvice(accuracyM: number, isPrecise: boolean): string | undefined {
   if (!isPrecise) {
-    return 'Precise Location is off';
+    return IMPRECISE_LOCATION_NOTE;
   }
   return isAccuracyLow(accuracyM) ? 'precision low, move outdoors' : undefined;
 }
@@ -25,13 +21,11 @@ export function formatCoordinate({ lat, lon }: Coordinate): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
-/** "18 m", "2.9 km", "344 km". */
+/** "18 m", "2,940 m", "344 km". Metres reach past the largest radius, so the two compare exactly. */
 export function formatDistance(distanceM: number): string {
-  if (Math.round(distanceM) < 1000) {
-    return `${Math.round(distanceM)}\u00a0m`;
-  }
-  const maximumFractionDigits = distanceM < 100_000 ? 1 : 0;
-  return `${(distanceM / 1000).toLocaleString('en-GB', { maximumFractionDigits })}\u00a0km`;
+  return distanceM < 10_000
+    ? `${formatNumber(Math.ceil(distanceM))}\u00a0m`
+    : `${formatNumber(Math.round(distanceM / 1000))}\u00a0km`;
 }
 
 /** Splits "street, district, city" at its first comma. */

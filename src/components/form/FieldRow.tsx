@@ -6,8 +6,9 @@ import { RowSeparator } from '../ListGroup';
 import { FieldError } from './FieldError';
 
 interface FieldRowProps {
-  /** Hidden from VoiceOver: the control carries its own label. */
   label: string;
+  /** Without it VoiceOver skips the label, because the control carries its own. */
+  spokenLabel?: string;
   labelColor?: keyof ThemeColors;
   error?: string;
   /** Shown below the control and its error. */
@@ -18,6 +19,7 @@ interface FieldRowProps {
 /** A labelled control inside a `ListGroup`. */
 export function FieldRow({
   label,
+  spokenLabel,
   labelColor = 'textSecondary',
   error,
   footer,
@@ -27,7 +29,12 @@ export function FieldRow({
     <View style={styles.row}>
       <RowSeparator />
       <View style={styles.line}>
-        <AppText aria-hidden color={labelColor} style={styles.label}>
+        <AppText
+          aria-hidden={!spokenLabel}
+          aria-label={spokenLabel}
+          color={labelColor}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {children}

@@ -20,6 +20,7 @@ test.each([
     'shortcuts://run-shortcut?name=上班 打卡',
     'shortcuts://run-shortcut?name=%E4%B8%8A%E7%8F%AD%20%E6%89%93%E5%8D%A1',
   ],
+  ['\u200ehttps://example.com\u200b', 'https://example.com'],
   ['app://x?discount=100%', 'app://x?discount=100%25'],
   ['app://x?a=%20 b', 'app://x?a=%20%20b'],
   ['app://x?a[0]={"b"}', 'app://x?a%5B0%5D=%7B%22b%22%7D'],

@@ -28,6 +28,10 @@ const WEB_SCHEMES = ['http', 'https'];
 // eslint-disable-next-line no-control-regex -- matching control characters is the purpose
 const INVALID_CHARACTER_PATTERN = /[\u0000-\u001f\u007f-\u009f\u2028\u2029\ud800-\udfff]/u;
 
+/** Zero-width spaces and direction marks, which copying from a web page or a message adds. */
+const SURROUNDING_BLANK_PATTERN =
+  /^[\s\u200b\u200e\u200f\u202a-\u202e\u2060]+|[\s\u200b\u200e\u200f\u202a-\u202e\u2060]+$/g;
+
 /** `example.com`, optionally with a port, path, query or fragment. */
 const BARE_WEB_ADDRESS_PATTERN = /^[^\s:/?#@.]+(\.[^\s:/?#@.]+)+(:\d+)?([/?#].*)?$/;
 
@@ -64,12 +68,12 @@ function createFailure(code: CommandUrlError['code'], suggestedUrl?: string): Co
 
 /** Validates the text of a command's link. `url` is the percent-encoded form to open. */
 export function parseCommandUrl(text: string): CommandUrlResult {
-  const trimmedText = text.trim();
+  if (text.trim().length > MAX_URL_LENGTH) {
+    return createFailure('tooLong');
+  }
+  const trimmedText = text.trim().replace(SURROUNDING_BLANK_PATTERN, '');
   if (trimmedText === '') {
     return createFailure('empty');
-  }
-  if (trimmedText.length > MAX_URL_LENGTH) {
-    return createFailure('tooLong');
   }
   if (INVALID_CHARACTER_PATTERN.test(trimmedText)) {
     return createFailure('invalidCharacter');

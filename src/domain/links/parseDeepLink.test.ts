@@ -12,6 +12,7 @@ test.each(['cuehop://route', 'CUEHOP://Route', 'cuehop://route/', 'cuehop://rout
 
 test.each([
   buildCommandLink(COMMAND_ID),
+  `${buildCommandLink(COMMAND_ID)}/`,
   `cuehop://OPEN/?command=${COMMAND_ID.toUpperCase()}`,
   `cuehop://open?subcommand=1&command=${COMMAND_ID}&url=https://example.com#x`,
 ])('%s opens the command', (url) => {

@@ -4,7 +4,7 @@ import { splitUrl } from './splitUrl';
 export type DeepLink =
   { type: 'route' } | { type: 'open'; commandId: string } | { type: 'invalid' };
 
-const COMMAND_PARAMETER_PATTERN = /(?:^|&)command=([^&]+)/;
+const COMMAND_PARAMETER_PATTERN = /(?:^|&)command=([^&/]+)/;
 
 /** Ignores letter case, a trailing slash and extra parameters. */
 export function parseDeepLink(url: string): DeepLink {

@@ -1,5 +1,11 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import {
+  AccessibilityInfo,
+  Pressable,
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+} from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { CommandTile } from '../../components/CommandTile';
 import { Icon } from '../../components/Icon';
@@ -14,8 +20,8 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { moveCommand, setCommandPinned } from '../../store/configuration/commandThunks';
 import { CommandBadges } from './CommandBadges';
 
-/** Long enough that a scroll which starts on the handle stays a scroll. */
-const DRAG_DELAY_MS = 120;
+/** Longer than a tap: a drag that starts as the finger lifts has no gesture left to end it. */
+const DRAG_DELAY_MS = 220;
 
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };
@@ -31,8 +37,8 @@ function DragHandle() {
       testID="drag-handle"
       delayLongPress={DRAG_DELAY_MS}
       onLongPress={() => {
-        haptics.play('impact');
         startDrag();
+        haptics.play('impact');
       }}
       style={styles.control}
     >
@@ -86,6 +92,7 @@ export const CommandRow = memo(function CommandRow({
   function moveRow({ nativeEvent }: AccessibilityActionEvent) {
     const indexOffset = nativeEvent.actionName === MOVE_UP_ACTION.name ? -1 : 1;
     dispatch(moveCommand(command.id, index + indexOffset));
+    AccessibilityInfo.announceForAccessibility(`Moved to position ${index + indexOffset + 1}`);
   }
 
   return (

@@ -83,6 +83,15 @@ test('a search without results says so', async () => {
   expect(screen.getByText('Nothing matches “zzz”')).toBeOnTheScreen();
 });
 
+test('a command added from an empty search is listed', async () => {
+  await openCommands();
+  await typeText('Search commands', 'zzz');
+  await pressButton('Add a command');
+  await pressButton('Gmail');
+  await pressButton('Save');
+  expect(getRow('googlegmail://')).toBeOnTheScreen();
+});
+
 describe('with 1,000 commands', () => {
   beforeEach(() => openCommands(createLargeConfiguration(1000)));
 

@@ -15,6 +15,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import type { Command } from '../../domain/model/types';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useBottomInsets } from '../../hooks/useBottomInsets';
 import { useInstalledAppsCheck } from '../../hooks/useInstalledAppsCheck';
 import { useRecordLimit } from '../../hooks/useRecordLimit';
 import { useServices } from '../../hooks/useServices';
@@ -39,12 +40,14 @@ export function CommandsScreen() {
   const navigation = useStackNavigation();
   const { haptics } = useServices();
   const contentStyle = useContentStyle(true);
+  const { dockClearance } = useBottomInsets();
   const checkCapacity = useRecordLimit('command');
   const { query, setQuery, isSearching, commands, matchingCommands } = useCommandSearch();
   useInstalledAppsCheck();
 
   function addCommand() {
     if (checkCapacity()) {
+      setQuery('');
       navigation.navigate('AppCatalog');
     }
   }
@@ -97,6 +100,7 @@ export function CommandsScreen() {
         keyExtractor={(command) => command.id}
         renderItem={renderRow}
         onReorder={reorderCommands}
+        autoscrollThresholdOffset={{ end: dockClearance }}
         ListHeaderComponent={matchingCommands.length > 0 ? listHeader : null}
         ListEmptyComponent={
           commands.length === 0 ? (

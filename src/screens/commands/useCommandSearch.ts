@@ -6,6 +6,10 @@ import { filterByQuery } from '../../utils/filterByQuery';
 export function useCommandSearch() {
   const [query, setQuery] = useState('');
   const commands = useAppSelector(selectOrderedCommands);
+  // The search field is hidden while there are no commands.
+  if (commands.length === 0 && query !== '') {
+    setQuery('');
+  }
   const matchingCommands = useMemo(
     () => filterByQuery(commands, query, ({ title, url }) => `${title} ${url}`),
     [commands, query],

@@ -6,6 +6,7 @@ import { SheetHeader } from '../../components/Headers';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow, ROW_TILE_SIZE } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { LOCATION_UNAVAILABLE_NOTE } from '../../constants/messages';
 import type { Command } from '../../domain/model/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -13,7 +14,7 @@ import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { selectCommandById } from '../../store/configuration/selectors';
 import { selectIsLocating } from '../../store/location/locationSlice';
 import { requestFix } from '../../store/location/locationThunks';
-import { selectLatestPlace } from '../../store/location/positionSelectors';
+import { selectCurrentPlace } from '../../store/location/positionSelectors';
 import {
   selectLocalTime,
   selectRoutePreview,
@@ -28,10 +29,10 @@ function selectPositionText(state: RootState): string | undefined {
   const fix = selectUsableFix(state);
   if (fix === null) {
     return selectRoutePreview(state).locationState === 'unavailable'
-      ? 'location unavailable'
+      ? LOCATION_UNAVAILABLE_NOTE
       : undefined;
   }
-  const place = selectLatestPlace(state);
+  const place = selectCurrentPlace(state);
   return `${place ? `at ${place.name}` : 'elsewhere'}, ${formatAccuracy(fix.accuracyM)}`;
 }
 
@@ -48,7 +49,7 @@ function PendingLocationNotice() {
           label="Locate me"
           isCompact
           isBusy={isLocating}
-          onPress={() => void dispatch(requestFix({ mayPrompt: true, mayUseCache: true }))}
+          onPress={() => void dispatch(requestFix({ mayPrompt: true, mode: 'reuse' }))}
         />
       }
       style={styles.notice}
@@ -101,7 +102,7 @@ export function ExplanationHeader() {
         subtitle={joinDetails(formatLocalTime(localTime, timeFormatter), positionText)}
       />
       {isPending && <PendingLocationNotice />}
-      {reason !== 'scene' && <DefaultRow command={command} />}
+      {reason !== 'scene' && !isPending && <DefaultRow command={command} />}
     </>
   );
 }

@@ -8,18 +8,22 @@ import { SheetFrame } from '../../components/Sheet';
 import { explainScenes, type SceneExplanation } from '../../domain/routing/explainScenes';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectRoutingRules } from '../../store/configuration/selectors';
-import { selectLocalTime, selectUsableFix } from '../../store/routing/previewSelectors';
+import {
+  selectIsLocationUnavailable,
+  selectLocalTime,
+  selectUsableFix,
+} from '../../store/routing/previewSelectors';
 import { ExplanationHeader } from './ExplanationHeader';
 import { ExplanationRow } from './ExplanationRow';
 
-function isMatching({ matchStatus }: SceneExplanation): boolean {
-  return matchStatus === 'bestMatch' || matchStatus === 'outranked';
-}
-
-/** The matching scenes, then the others, each group in routing order. */
+/** The scenes that match or still could, then the others, each group in routing order. */
 const selectGroupedExplanations = createSelector(
-  [selectRoutingRules, selectLocalTime, selectUsableFix],
-  (rules, localTime, fix) => {
+  [selectRoutingRules, selectLocalTime, selectUsableFix, selectIsLocationUnavailable],
+  (rules, localTime, fix, isLocationUnavailable) => {
+    const isMatching = ({ matchStatus }: SceneExplanation) =>
+      matchStatus === 'bestMatch' ||
+      matchStatus === 'outranked' ||
+      (matchStatus === 'locationUnavailable' && !isLocationUnavailable);
     const explanations = explainScenes(rules, localTime, fix);
     const matching = explanations.filter(isMatching);
     return {

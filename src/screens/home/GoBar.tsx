@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CommandTile, PlaceholderTile } from '../../components/CommandTile';
 import { SpringPressable } from '../../components/SpringPressable';
+import { LOCATION_UNAVAILABLE_NOTE } from '../../constants/messages';
 import { RADII } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -10,8 +11,6 @@ import { selectScenes } from '../../store/configuration/selectors';
 import { joinDetails } from '../../utils/formatText';
 import { GoButton } from './GoButton';
 import { selectGoBarContent } from './selectGoBarContent';
-
-const LOCATION_NOTE = 'location unavailable';
 
 export function GoBar() {
   const styles = useStyles();
@@ -23,7 +22,11 @@ export function GoBar() {
   return (
     <View style={styles.bar}>
       <SpringPressable
-        aria-label={joinDetails(title, subtitle, isLocationUnavailable && LOCATION_NOTE)}
+        aria-label={joinDetails(
+          title,
+          subtitle,
+          isLocationUnavailable && LOCATION_UNAVAILABLE_NOTE,
+        )}
         accessibilityHint={hasScenes ? 'Explains what Go opens now' : 'Opens Scenes'}
         pressedScale={0.97}
         onPress={() => navigation.navigate(hasScenes ? 'RouteExplanation' : 'ScenesTab')}
@@ -48,7 +51,7 @@ export function GoBar() {
           </AppText>
           {isLocationUnavailable && (
             <AppText variant="tileLabel" color="warningText" maxFontSizeMultiplier={1.4}>
-              {LOCATION_NOTE}
+              {LOCATION_UNAVAILABLE_NOTE}
             </AppText>
           )}
         </View>

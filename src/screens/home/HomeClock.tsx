@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '../../components/AppText';
-
 import { toWallClock } from '../../domain/routing/getLocalTime';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';

@@ -106,6 +106,16 @@ describe('Go bar', () => {
     expect(screen.getByRole('button', { name: 'Go' })).toBeBusy();
   });
 
+  test('stops naming the fallback 2 minutes after a timeout', async () => {
+    const services = createCommuterServices();
+    services.locationProvider.position = null;
+    await renderApp(services);
+    await pressButton('Go');
+    await advanceTime(5000);
+    await reactivateApp(services, () => services.clock.advanceTime(180_000));
+    expect(screen.getByText('Depends on place')).toBeOnTheScreen();
+  });
+
   test('names the fallback when location permission is denied', async () => {
     const services = createCommuterServices();
     services.locationProvider.permission = 'denied';
@@ -119,7 +129,9 @@ describe('last-result pill', () => {
   test('names the scene and the command that opened', async () => {
     await renderApp(createCommuterServices());
     await pressButton('Go');
-    expect(screen.getByText('Morning commute opened Citymapper')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /Morning commute opened Citymapper/ }),
+    ).toBeOnTheScreen();
   });
 
   test('does not say "opened" after a failed open', async () => {
@@ -128,7 +140,9 @@ describe('last-result pill', () => {
     await renderApp(services);
     await pressButton('Go');
     await pressButton('Close');
-    expect(screen.getByText('Morning commute couldn’t open Citymapper')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /Morning commute couldn’t open Citymapper/ }),
+    ).toBeOnTheScreen();
   });
 
   test('describes a run whose scene and command were deleted', async () => {

@@ -6,6 +6,7 @@ import { ListRow, ROW_TILE_SIZE } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SceneTile } from '../../components/SceneTile';
 import { Sheet } from '../../components/Sheet';
+import { NOT_INSTALLED_MESSAGE, NO_ROUTE_MESSAGE } from '../../constants/messages';
 import type { LocationStatus, OpenStatus, RouteReason } from '../../domain/model/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -17,13 +18,13 @@ import { selectLastRouteSummary, type LastRouteSummary } from './selectLastRoute
 const REASON_TEXTS: Record<RouteReason, { title: string; subtitle: string }> = {
   scene: { title: 'A deleted scene', subtitle: 'The best match at that time' },
   default: { title: 'Your default', subtitle: 'No scene matched at that time' },
-  none: { title: 'Nothing opened', subtitle: 'No scene matched and no default set' },
+  none: { title: 'Nothing opened', subtitle: NO_ROUTE_MESSAGE },
 };
 
 const OPEN_STATUS_TEXTS: Record<OpenStatus, string> = {
   opened: 'Opened',
   pending: 'Chosen, but iOS didn’t confirm that it opened',
-  notInstalled: 'Target app not installed',
+  notInstalled: NOT_INSTALLED_MESSAGE,
   failed: 'The link didn’t open',
 };
 

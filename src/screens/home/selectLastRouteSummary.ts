@@ -1,38 +1,46 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { IMPRECISE_LOCATION_NOTE, LOCATION_UNAVAILABLE_NOTE } from '../../constants/messages';
 import { findById } from '../../domain/model/indexById';
-import type { Command, LastRoute, LocationStatus, Scene } from '../../domain/model/types';
+import type {
+  Command,
+  LastRoute,
+  LocationStatus,
+  OpenStatus,
+  Scene,
+} from '../../domain/model/types';
 import { selectCommands, selectLastRoute, selectScenes } from '../../store/configuration/selectors';
 
 export interface LastRouteSummary {
   lastRoute: LastRoute;
   scene: Scene | undefined;
   command: Command | undefined;
-  headline: string;
+  /** Read together: "Morning commute" "opened Citymapper". */
+  subject: string;
+  predicate: string;
   locationNote: string | undefined;
   hasFailed: boolean;
 }
 
 const LOCATION_NOTES: Partial<Record<LocationStatus, string>> = {
-  unavailable: 'location unavailable',
-  imprecise: 'Precise Location is off',
+  unavailable: LOCATION_UNAVAILABLE_NOTE,
+  imprecise: IMPRECISE_LOCATION_NOTE,
 };
 
-function formatHeadline(lastRoute: LastRoute, scene?: Scene, command?: Command): string {
+const OUTCOME_VERBS: Record<OpenStatus, string> = {
+  pending: 'chose',
+  opened: 'opened',
+  notInstalled: 'couldn’t open',
+  failed: 'couldn’t open',
+};
+
+function getHeadline(lastRoute: LastRoute, scene?: Scene, command?: Command) {
   if (lastRoute.reason === 'none') {
-    return 'No scene matched';
+    return { subject: 'No scene', predicate: 'matched' };
   }
-  const source =
+  const subject =
     lastRoute.reason === 'default' ? 'Your default' : (scene?.name ?? 'A deleted scene');
   const target = command?.title ?? 'a deleted command';
-  switch (lastRoute.openStatus) {
-    case 'opened':
-      return `${source} opened ${target}`;
-    case 'notInstalled':
-    case 'failed':
-      return `${source} couldn’t open ${target}`;
-    default:
-      return `${source} chose ${target}`;
-  }
+  return { subject, predicate: `${OUTCOME_VERBS[lastRoute.openStatus ?? 'pending']} ${target}` };
 }
 
 export const selectLastRouteSummary = createSelector(
@@ -48,7 +56,7 @@ export const selectLastRouteSummary = createSelector(
       lastRoute,
       scene,
       command,
-      headline: formatHeadline(lastRoute, scene, command),
+      ...getHeadline(lastRoute, scene, command),
       locationNote: locationStatus && LOCATION_NOTES[locationStatus],
       hasFailed: reason === 'none' || openStatus === 'notInstalled' || openStatus === 'failed',
     };

@@ -22,7 +22,7 @@ async function renderWithLocation(controls) {
   await renderApp(services);
 }
 
-function moveTo(position) {
+function moveDeviceTo(position) {
   return reactivateApp(services, () => {
     services.locationProvider.position = position;
   });
@@ -63,6 +63,7 @@ describe('states', () => {
     [{ position: { lat: 10, lon: 10 } }, 'No address here'],
     [{ accuracyM: 101 }, 'Precision low, move outdoors'],
     [{ accuracyM: 5000, isPrecise: false }, 'Precise Location is off'],
+    [{ accuracyM: 5000, isPrecise: false }, 'Near Islington, London'],
     [{ permission: 'denied' }, 'Location not allowed'],
     [{ permission: 'servicesOff' }, 'Location Services off'],
   ])('%j shows "%s"', async (controls, expectedText) => {
@@ -94,10 +95,11 @@ describe('states', () => {
     expect(screen.getByText('Offline')).toBeOnTheScreen();
   });
 
-  test('Retry loads the address once online', async () => {
+  test('Retry loads the address once online, without a new fix', async () => {
     services.geocoder.isOffline = true;
     await renderApp(services);
     services.geocoder.isOffline = false;
+    services.locationProvider.position = null;
     await pressButton('Retry address');
     expect(screen.getByText('14 Alder Square')).toBeOnTheScreen();
   });
@@ -108,6 +110,14 @@ describe('states', () => {
       await advanceTime(60_000);
     }
     expect(screen.getByText('Out of date')).toBeOnTheScreen();
+  });
+
+  test('a failed Refresh says so', async () => {
+    await renderWithLocation({ accuracyM: 140 });
+    services.locationProvider.position = null;
+    await pressButton('Refresh location');
+    await advanceTime(5000);
+    expect(screen.getByText('Couldn’t update. Try outdoors')).toBeOnTheScreen();
   });
 
   test('Retry after a timeout shows the new fix', async () => {
@@ -169,7 +179,7 @@ describe('refresh', () => {
     services.geocoder.reverseDelayMs = 5000;
     await renderApp(services);
     services.geocoder.reverseDelayMs = 0;
-    await moveTo(OFFICE_PLACE);
+    await moveDeviceTo(OFFICE_PLACE);
     await advanceTime(5000);
     expect(screen.getByText('1 Foundry Avenue')).toBeOnTheScreen();
   });

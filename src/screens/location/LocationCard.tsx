@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectIsAppActive } from '../../store/device/deviceSlice';
 import { selectPermission } from '../../store/location/locationSlice';
+import { requestFix } from '../../store/location/locationThunks';
 import { selectIsLinkPending } from '../../store/routing/routingSlice';
 import { NoFixCard } from './NoFixCard';
 import { PermissionCard } from './PermissionCard';
 import { PositionCard } from './PositionCard';
 import { selectPositionSummary } from './selectPositionSummary';
 import { useFixAddress } from './useFixAddress';
-import { useRefreshPosition } from './useRefreshPosition';
 
 function CardContent({ isVisible }: { isVisible: boolean }) {
   const permission = useAppSelector(selectPermission) ?? 'undetermined';
@@ -22,7 +22,7 @@ function CardContent({ isVisible }: { isVisible: boolean }) {
 }
 
 export function LocationCard() {
-  const refreshPosition = useRefreshPosition();
+  const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   // While a link opens its target the user is only passing through: no GPS, geocoder or map.
   const isAppInUse = useAppSelector(
@@ -33,9 +33,9 @@ export function LocationCard() {
 
   useEffect(() => {
     if (isVisible) {
-      void refreshPosition();
+      void dispatch(requestFix({ mayPrompt: false, mode: 'renew' }));
     }
-  }, [isVisible, refreshPosition]);
+  }, [dispatch, isVisible]);
 
   return (
     <View testID="location-card" style={styles.container}>

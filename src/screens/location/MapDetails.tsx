@@ -8,18 +8,19 @@ import { buildMapsUrl } from '../../domain/links/buildUrls';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useBottomInsets } from '../../hooks/useBottomInsets';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { useServices } from '../../hooks/useServices';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { selectDeviceTime } from '../../store/device/deviceSlice';
 import { selectMapDatum } from '../../store/location/positionSelectors';
 import { formatCoordinate } from '../../utils/formatLocation';
-import { capitalizeText } from '../../utils/formatText';
 import { PositionBadges } from './PositionBadges';
 import type { PositionSummary } from './selectPositionSummary';
 
 export function MapDetails({ summary }: { summary: PositionSummary }) {
-  const { fix, address, title, subtitle, accuracyAdvice } = summary;
+  const { fix, address, title, subtitle, warning, nextStep } = summary;
+  const openSystemSettings = useOpenSystemSettings();
   const navigation = useStackNavigation();
   const { urlOpener, dialogs } = useServices();
   const copyText = useCopyText();
@@ -42,6 +43,12 @@ export function MapDetails({ summary }: { summary: PositionSummary }) {
     navigation.replace('PlacePicker', { initialPin: { lat: fix.lat, lon: fix.lon, address } });
   }
 
+  // An imprecise fix is not worth saving as a place.
+  const secondaryAction =
+    nextStep === 'openSettings'
+      ? { label: 'Open Settings', onPress: openSystemSettings }
+      : { label: 'Save as place', onPress: saveAsPlace };
+
   return (
     <View style={[styles.details, { paddingBottom: contentPadding }]}>
       <View style={styles.text}>
@@ -61,9 +68,9 @@ export function MapDetails({ summary }: { summary: PositionSummary }) {
             {subtitle}
           </AppText>
         ) : null}
-        {accuracyAdvice ? (
+        {warning ? (
           <AppText variant="secondary" color="warningText">
-            {capitalizeText(accuracyAdvice)}
+            {warning}
           </AppText>
         ) : null}
         <SpringPressable
@@ -83,12 +90,7 @@ export function MapDetails({ summary }: { summary: PositionSummary }) {
         </SpringPressable>
       </View>
       <View style={styles.buttons}>
-        <Button
-          label="Save as place"
-          variant="secondary"
-          onPress={saveAsPlace}
-          style={styles.button}
-        />
+        <Button {...secondaryAction} variant="secondary" style={styles.button} />
         <Button label="Open in Maps" onPress={openInMaps} style={styles.button} />
       </View>
     </View>

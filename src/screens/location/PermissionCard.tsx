@@ -3,27 +3,19 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/IconDisc';
+import { PERMISSION_TEXTS, type MissingPermission } from '../../constants/permissionTexts';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
-import type { LocationPermission } from '../../services/locationProvider';
 import { requestFix } from '../../store/location/locationThunks';
-
-type MissingPermission = Exclude<LocationPermission, 'granted'>;
-
-const DESCRIPTIONS: Record<MissingPermission, { title: string; message: string }> = {
-  undetermined: { title: 'Show where you are', message: 'Only while the app is open' },
-  denied: { title: 'Location not allowed', message: 'Scenes can’t use places' },
-  servicesOff: { title: 'Location Services off', message: 'Turn on in Privacy & Security' },
-};
 
 export function PermissionCard({ permission }: { permission: MissingPermission }) {
   const dispatch = useAppDispatch();
   const openSystemSettings = useOpenSystemSettings();
-  const { title, message } = DESCRIPTIONS[permission];
+  const { title, message } = PERMISSION_TEXTS[permission];
   const canAsk = permission === 'undetermined';
 
   function askPermission() {
-    void dispatch(requestFix({ mayPrompt: true, mayUseCache: false }));
+    void dispatch(requestFix({ mayPrompt: true, mode: 'renew' }));
   }
 
   return (

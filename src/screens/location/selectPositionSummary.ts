@@ -2,13 +2,15 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { LocationFix } from '../../domain/model/types';
 import type { AddressLookup } from '../../store/location/addressSlice';
 import {
+  selectHasFixTimedOut,
   selectIsLocating,
   selectIsPrecise,
   selectLatestFix,
 } from '../../store/location/locationSlice';
-import { selectFixAddressLookup, selectLatestPlace } from '../../store/location/positionSelectors';
+import { selectCurrentPlace, selectFixAddressLookup } from '../../store/location/positionSelectors';
 import { selectUsableFix } from '../../store/routing/previewSelectors';
 import { getAccuracyAdvice, splitAddress } from '../../utils/formatLocation';
+import { capitalizeText } from '../../utils/formatText';
 
 interface AddressLines {
   /** Null unless the geocoder found an address. */
@@ -22,11 +24,14 @@ export interface PositionSummary extends AddressLines {
   placeName: string | undefined;
   /** Set when the fix is too old for routing. */
   staleLabel: string | undefined;
-  accuracyAdvice: string | undefined;
-  nextStep: 'openSettings' | 'refresh' | 'retry' | null;
+  warning: string | undefined;
+  nextStep: 'openSettings' | 'refresh' | 'retryAddress' | null;
 }
 
-function getAddressLines(reply: AddressLookup['reply'] | undefined): AddressLines {
+function getAddressLines(
+  reply: AddressLookup['reply'] | undefined,
+  isPrecise: boolean,
+): AddressLines {
   if (!reply) {
     return { address: null, title: 'Finding address…', subtitle: '' };
   }
@@ -37,7 +42,10 @@ function getAddressLines(reply: AddressLookup['reply'] | undefined): AddressLine
     return { address: null, title: 'No address here', subtitle: 'Go uses the coordinates' };
   }
   const { street, locality } = splitAddress(reply.value);
-  return { address: reply.value, title: street, subtitle: locality };
+  // An imprecise fix can be kilometres from the device, so its street says nothing.
+  return isPrecise
+    ? { address: reply.value, title: street, subtitle: locality }
+    : { address: reply.value, title: `Near ${locality || street}`, subtitle: '' };
 }
 
 /** What the card and the map sheet say about the latest fix. */
@@ -46,37 +54,37 @@ export const selectPositionSummary = createSelector(
     selectLatestFix,
     selectUsableFix,
     selectFixAddressLookup,
-    selectLatestPlace,
+    selectCurrentPlace,
     selectIsPrecise,
     selectIsLocating,
+    selectHasFixTimedOut,
   ],
-  (fix, usableFix, lookup, place, isPrecise, isLocating): PositionSummary | null => {
+  (fix, usableFix, lookup, place, isPrecise, isLocating, hasTimedOut): PositionSummary | null => {
     if (fix === null) {
       return null;
     }
     const isStale = usableFix === null;
-    const accuracyAdvice = getAccuracyAdvice(fix.accuracyM, isPrecise);
+    const staleLabel = isLocating ? 'Updating…' : 'Out of date';
+    const warning = hasTimedOut
+      ? 'Couldn’t update. Try outdoors'
+      : getAccuracyAdvice(fix.accuracyM, isPrecise);
 
     function getNextStep(): PositionSummary['nextStep'] {
       if (!isPrecise) {
         return 'openSettings';
       }
-      if (isLocating) {
-        return null;
+      if (lookup?.reply?.isOffline && !isStale) {
+        return 'retryAddress';
       }
-      if (isStale || accuracyAdvice) {
-        return 'refresh';
-      }
-      return lookup?.reply?.isOffline ? 'retry' : null;
+      return isStale || warning ? 'refresh' : null;
     }
 
-    const staleLabel = isLocating ? 'Updating…' : 'Out of date';
     return {
-      ...getAddressLines(lookup?.reply),
+      ...getAddressLines(lookup?.reply, isPrecise),
       fix,
-      placeName: isStale ? undefined : place?.name,
+      placeName: place?.name,
       staleLabel: isStale ? staleLabel : undefined,
-      accuracyAdvice,
+      warning: warning && capitalizeText(warning),
       nextStep: getNextStep(),
     };
   },

@@ -1,12 +1,8 @@
-import { useCallback } from 'react';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { requestFix } from '../../store/location/locationThunks';
 
-/** Returns a function that takes a new fix without showing the permission prompt. */
+/** Returns the function behind a control with which the user asks for a better position. */
 export function useRefreshPosition() {
   const dispatch = useAppDispatch();
-  return useCallback(
-    () => dispatch(requestFix({ mayPrompt: false, mayUseCache: false })),
-    [dispatch],
-  );
+  return () => dispatch(requestFix({ mayPrompt: false, mode: 'refine' }));
 }

@@ -61,3 +61,18 @@ test('"Save as place" on the map sheet stores the current position', async () =>
   await pressButton('Save');
   expect(getPlaces()).toMatchObject([{ name: '14 Alder Square', lat: place.lat, lon: place.lon }]);
 });
+
+test('a saved place is drawn with the radius of its scene', async () => {
+  await openHomePlace(getCommuterConfiguration());
+  expect(screen.getByLabelText('Map for picking a place').props.marker.circleRadiusM).toBe(300);
+});
+
+test('"Save as place" looks up an address that the map sheet lacks', async () => {
+  services = createTestServices();
+  services.geocoder.isOffline = true;
+  await renderApp(services);
+  await pressButton(/Updated/);
+  services.geocoder.isOffline = false;
+  await pressButton('Save as place');
+  expect(screen.getByLabelText('Place name')).toHaveDisplayValue('14 Alder Square');
+});

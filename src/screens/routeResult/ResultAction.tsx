@@ -14,24 +14,49 @@ interface ResultActionProps {
 export function ResultAction({ failure, command }: ResultActionProps) {
   const navigation = useStackNavigation();
 
-  /** A modal left open would cover the Settings tab. An open editor keeps its draft. */
-  function openSettings() {
-    const routeNames = navigation.getState().routes.map((route) => route.name);
-    const editorDepth = routeNames.reverse().findIndex((name) => EDITOR_ROUTE_NAMES.includes(name));
-    navigation.pop(editorDepth === -1 ? routeNames.length - 1 : editorDepth);
-    navigation.navigate('SettingsTab', { screen: 'Settings', pop: true });
+  /** Topmost first. */
+  function getRoutes() {
+    return [...navigation.getState().routes].reverse();
+  }
+
+  /** A modal left open would cover the next screen. An open editor stays, with its draft. */
+  function closeModals() {
+    const routes = getRoutes();
+    const editorDepth = routes.findIndex(({ name }) => EDITOR_ROUTE_NAMES.includes(name));
+    navigation.pop(editorDepth === -1 ? routes.length - 1 : editorDepth);
+  }
+
+  /** Returns to the command's editor if it is open: a second one would be overwritten by the first. */
+  function editCommand(commandId: string) {
+    const editorDepth = getRoutes().findIndex(
+      ({ name, params }) =>
+        name === 'CommandEditor' &&
+        params &&
+        'commandId' in params &&
+        params.commandId === commandId,
+    );
+    if (editorDepth === -1) {
+      closeModals();
+      navigation.push('CommandEditor', { commandId });
+    } else {
+      navigation.pop(editorDepth);
+    }
+  }
+
+  function openSettings(screen: 'Settings' | 'Shortcuts') {
+    closeModals();
+    navigation.navigate('SettingsTab', { screen, pop: true, initial: screen === 'Settings' });
   }
 
   if (command) {
-    return (
-      <Button
-        label="Edit command"
-        onPress={() => navigation.replace('CommandEditor', { commandId: command.id })}
-      />
-    );
+    return <Button label="Edit command" onPress={() => editCommand(command.id)} />;
   }
-  if (failure.type === 'noRoute') {
-    return <Button label="Open Settings" onPress={openSettings} />;
+  if (failure.type === 'loop') {
+    return null;
   }
-  return <Button label="Show my links" onPress={() => navigation.replace('Shortcuts')} />;
+  return failure.type === 'noRoute' ? (
+    <Button label="Open Settings" onPress={() => openSettings('Settings')} />
+  ) : (
+    <Button label="Show my links" onPress={() => openSettings('Shortcuts')} />
+  );
 }

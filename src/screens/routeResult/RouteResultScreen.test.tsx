@@ -58,6 +58,15 @@ test.each([
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
 
+test('"Show my links" opens the guide with Settings beneath it', async () => {
+  const services = createTestServices();
+  services.linkSource.initialUrl = 'cuehop://launch';
+  await renderApp(services);
+  await pressButton('Show my links');
+  await pressButton('Back');
+  expect(screen.getByRole('button', { name: 'Default command' })).toBeOnTheScreen();
+});
+
 test('a link loop shows "Stopped a loop"', async () => {
   const services = createServicesWithDefault('mailto:');
   await renderApp(services);

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { Screen } from '../../components/Screen';
 import { StatusView } from '../../components/StatusView';
+import { LOCATION_UNAVAILABLE_NOTE } from '../../constants/messages';
 import type { Command } from '../../domain/model/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -70,7 +71,7 @@ export function RouteResultScreen({ route }: ScreenProps<'RouteResult'>) {
           <Badge
             tone="warning"
             icon="map-marker-off"
-            label="location unavailable"
+            label={LOCATION_UNAVAILABLE_NOTE}
             style={styles.note}
           />
         )}

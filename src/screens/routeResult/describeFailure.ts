@@ -1,4 +1,5 @@
 import type { IconName } from '../../components/Icon';
+import { NOT_INSTALLED_MESSAGE, NO_ROUTE_MESSAGE } from '../../constants/messages';
 import { ROUTE_LINK } from '../../domain/links/deepLinks';
 import type { Command, Scene } from '../../domain/model/types';
 import type { RouteFailure, TargetFailure } from '../../store/routing/routingSlice';
@@ -25,7 +26,7 @@ function describeTargetFailure(
   switch (failure.type) {
     case 'notInstalled':
       return {
-        title: 'Target app not installed',
+        title: NOT_INSTALLED_MESSAGE,
         message: `${introduction}Nothing on this iPhone opens the link for ${commandTitle}.`,
       };
     case 'maybeNotInstalled':
@@ -50,7 +51,7 @@ export function describeFailure(
     case 'noRoute':
       return {
         icon: 'layers-off-outline',
-        title: 'No scene matched and no default set',
+        title: NO_ROUTE_MESSAGE,
         message: 'Choose a default command in Settings, and Go will always have something to open.',
       };
     case 'invalidLink':

@@ -35,7 +35,7 @@ export const SceneRow = memo(function SceneRow({ scene, isFirst, isLast }: Scene
   const confirmDeletion = useConfirmDeletion();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // A tap on a swiped row closes it, and must not also open the editor.
-  const isSwiped = useRef(false);
+  const isSwipedRef = useRef(false);
 
   function openEditor() {
     navigation.navigate('SceneEditor', { sceneId: scene.id });
@@ -96,8 +96,8 @@ export const SceneRow = memo(function SceneRow({ scene, isFirst, isLast }: Scene
         ref={swipeableRef}
         overshootRight={false}
         renderRightActions={renderSwipeActions}
-        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-        onSwipeableClose={() => (isSwiped.current = false)}
+        onSwipeableWillOpen={() => (isSwipedRef.current = true)}
+        onSwipeableClose={() => (isSwipedRef.current = false)}
       >
         <ListRow
           tile={
@@ -112,7 +112,7 @@ export const SceneRow = memo(function SceneRow({ scene, isFirst, isLast }: Scene
           subtitle={formatSchedule(scene, timeFormatter)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={runAccessibilityAction}
-          onPress={() => !isSwiped.current && openEditor()}
+          onPress={() => !isSwipedRef.current && openEditor()}
           accessory={
             <Toggle label={`${scene.name} enabled`} value={scene.enabled} onChange={toggleScene} />
           }

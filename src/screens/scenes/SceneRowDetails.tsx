@@ -11,7 +11,8 @@ import {
 } from '../../store/configuration/selectors';
 import { selectRoutePreview } from '../../store/routing/previewSelectors';
 import { selectShadowedBySceneId } from '../../store/routing/timelineSelectors';
-import { formatList, quoteName } from '../../utils/formatText';
+import { describeDanglingReferences } from '../../utils/describeMatch';
+import { quoteName } from '../../utils/formatText';
 
 // Each part subscribes on its own, so that a change to one scene re-renders no other row.
 
@@ -46,7 +47,7 @@ export function SceneWarning({ scene }: { scene: Scene }) {
     (state) => selectSceneById(state, selectShadowedBySceneId(state, scene))?.name,
   );
   const message = scene.danglingReferences
-    ? `Lost its ${formatList(scene.danglingReferences)} in an import`
+    ? describeDanglingReferences(scene.danglingReferences)
     : shadowingName && `Never wins: ${quoteName(shadowingName)} always outranks it`;
   if (!message) {
     return null;

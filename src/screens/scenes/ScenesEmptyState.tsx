@@ -22,7 +22,7 @@ export function ScenesEmptyState() {
       />
       <SectionHeader title="Or start from a template" />
       <ListGroup>
-        {sceneTemplates.map(({ icon, color, draft }) => (
+        {sceneTemplates.map(({ icon, color, draft, placeHint }) => (
           <ListRow
             key={draft.name}
             tile={<CommandTile command={{ title: draft.name, icon, color }} size={ROW_TILE_SIZE} />}
@@ -30,7 +30,7 @@ export function ScenesEmptyState() {
             isTitleProminent
             subtitle={formatSchedule(draft, timeFormatter)}
             hasChevron
-            onPress={() => createScene(draft)}
+            onPress={() => createScene(draft, placeHint)}
           />
         ))}
       </ListGroup>

@@ -5,12 +5,12 @@ import { Screen } from '../../components/Screen';
 import { LIST_WINDOW_PROPS, useContentStyle } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { Scene } from '../../domain/model/types';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectRankedScenes } from '../../store/configuration/selectors';
 import { SceneRow } from './SceneRow';
 import { ScenesEmptyState } from './ScenesEmptyState';
 import { TodayCard } from './timeline/TodayCard';
+import { useListedScenes } from './useListedScenes';
 import { useCreateScene } from './useSceneActions';
+import { useSceneFix } from './useSceneFix';
 
 function ListHeader() {
   return (
@@ -24,7 +24,8 @@ function ListHeader() {
 export function ScenesScreen() {
   const contentStyle = useContentStyle(true);
   const createScene = useCreateScene();
-  const scenes = useAppSelector(selectRankedScenes);
+  const scenes = useListedScenes();
+  useSceneFix();
 
   function renderRow({ item, index }: ListRenderItemInfo<Scene>) {
     return <SceneRow scene={item} isFirst={index === 0} isLast={index === scenes.length - 1} />;

@@ -7,18 +7,18 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 const COPY_SUFFIX = ' copy';
 
 /** Returns a function that opens the editor on a new scene. */
-export function useCreateScene(): (template?: Partial<SceneDraft>) => void {
+export function useCreateScene(): (template?: Partial<Scene>, placeHint?: string) => void {
   const navigation = useStackNavigation();
   const checkCapacity = useRecordLimit('scene');
-  return (template) => {
+  return (template, placeHint) => {
     if (checkCapacity()) {
-      navigation.navigate('SceneEditor', { template });
+      navigation.navigate('SceneEditor', { template, placeHint });
     }
   };
 }
 
 /** The template that duplicates `scene`. Saving it generates a new id and timestamps. */
-export function getCopyTemplate(scene: Scene): Partial<SceneDraft> {
+export function getCopyTemplate(scene: SceneDraft): Partial<Scene> {
   const name = truncateToCodePoints(scene.name, MAX_TITLE_LENGTH - COPY_SUFFIX.length);
   return { ...scene, name: `${name}${COPY_SUFFIX}` };
 }

@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ToggleRow } from '../../components/Toggle';
 import type { Tone } from '../../components/tones';
+import { IMPRECISE_LOCATION_NOTE } from '../../constants/messages';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -34,7 +35,7 @@ function PermissionRow() {
     <ListRow
       icon="crosshairs-gps"
       title="Permission"
-      subtitle={isPrecise ? undefined : 'Precise Location is off'}
+      subtitle={isPrecise ? undefined : IMPRECISE_LOCATION_NOTE}
       subtitleColor="warningText"
       accessibilityHint={canAsk ? 'Asks for permission' : 'Opens iPhone Settings'}
       trailing={

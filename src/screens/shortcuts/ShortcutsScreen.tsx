@@ -15,7 +15,12 @@ import { selectOrderedCommands } from '../../store/configuration/selectors';
 import { runLink } from '../../store/routing/runTrigger';
 import { SetupGuides } from './SetupGuides';
 
-function LinkRow({ link, ...rowProps }: ListRowProps & { link: string }) {
+interface LinkRowProps extends ListRowProps {
+  link: string;
+  confirmation?: string;
+}
+
+function LinkRow({ link, confirmation = 'Link copied', ...rowProps }: LinkRowProps) {
   const copyText = useCopyText();
   return (
     <ListRow
@@ -25,7 +30,7 @@ function LinkRow({ link, ...rowProps }: ListRowProps & { link: string }) {
       isTitleProminent
       {...rowProps}
       trailing={<Icon name="content-copy" size={20} color="accentText" />}
-      onPress={() => copyText(link, 'Link copied')}
+      onPress={() => copyText(link, confirmation)}
     />
   );
 }
@@ -42,6 +47,7 @@ function ListHeader() {
           icon="view-grid-outline"
           title="Open one command"
           link={commandLinkPrefix}
+          confirmation="Format copied. Add a command’s id"
           subtitle={`${commandLinkPrefix}<id>`}
         />
         <ListRow

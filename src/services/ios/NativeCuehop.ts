@@ -9,6 +9,8 @@ export interface Placemark {
   street: string;
   district: string;
   city: string;
+  region: string;
+  country: string;
 }
 
 /** The input of React Native's codegen. ios/Cuehop/CuehopModule.mm implements it. */

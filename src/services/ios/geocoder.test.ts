@@ -11,6 +11,8 @@ function buildPlacemark(overrides = {}) {
     street: 'Alder Square',
     district: 'Islington',
     city: 'London',
+    region: '',
+    country: '',
     ...overrides,
   };
 }
@@ -32,6 +34,21 @@ describe('search', () => {
     ]);
 
     expect(await geocoder.search('sea', null)).toMatchObject([{ address: null }]);
+  });
+
+  it('gives a town its region and country', async () => {
+    const town = {
+      name: 'Springfield',
+      district: '',
+      city: 'Springfield',
+      region: 'IL',
+      country: 'United States',
+    };
+    cuehopModule.searchPlacemarks.mockResolvedValue([buildPlacemark({ ...NO_STREET, ...town })]);
+
+    expect(await geocoder.search('springfield', null)).toMatchObject([
+      { address: 'Springfield, IL, United States' },
+    ]);
   });
 
   it('returns at most 10 results', async () => {
@@ -70,6 +87,16 @@ describe('reverse', () => {
         street: 'Torstraße',
         district: 'Mitte',
         city: 'Berlin',
+      },
+    ],
+    [
+      'Calle Mayor 5, Madrid',
+      {
+        name: 'Calle Mayor, 5',
+        streetNumber: '5',
+        street: 'Calle Mayor',
+        district: '',
+        city: 'Madrid',
       },
     ],
     ['Hyde Park, London', { ...NO_STREET, name: 'Hyde Park', district: '' }],

@@ -6,7 +6,8 @@ const UNBIASED_REGION = { center: { lat: 0, lon: 0 }, spanM: 0 };
 function formatStreet({ name, streetNumber, street }: Placemark): string {
   // The name of an address has the local order of number and street, as in "Torstraße 5".
   const isAddressName = street !== '' && name.includes(street) && name.includes(streetNumber);
-  return isAddressName ? name : `${streetNumber} ${street}`.trim();
+  // A comma separates the parts of an address, so "Calle Mayor, 5" must lose its own.
+  return isAddressName ? name.replaceAll(',', '') : `${streetNumber} ${street}`.trim();
 }
 
 function joinParts(parts: string[]): string | null {
@@ -14,13 +15,16 @@ function joinParts(parts: string[]): string | null {
 }
 
 function convertSearchResult(placemark: Placemark): GeocoderResult {
-  const { lat, lon, name, district, city } = placemark;
+  const { lat, lon, name, district, city, region, country } = placemark;
   const street = formatStreet(placemark);
   return {
     lat,
     lon,
-    name: name || street || district || city,
-    address: joinParts([street, district, city]),
+    name: name || street || district || city || region || country,
+    // The region and the country tell apart towns that share a name.
+    address: joinParts(
+      street ? [street, district, city || region] : [district, city, region, country],
+    ),
   };
 }
 
@@ -34,7 +38,7 @@ export const geocoder: Geocoder = {
   async reverse(lat, lon) {
     const [placemark] = await NativeCuehop.reverseGeocode(lat, lon);
     if (!placemark) return null;
-    const { name, district, city } = placemark;
-    return joinParts([formatStreet(placemark) || name, district, city]);
+    const { name, district, city, region } = placemark;
+    return joinParts([formatStreet(placemark) || name, district, city || region]);
   },
 };

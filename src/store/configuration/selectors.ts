@@ -36,6 +36,10 @@ export const selectSortedPlaces = createSelector([selectPlaces], (places) => {
   return [...places].sort((first, second) => collator.compare(first.name, second.name));
 });
 
+export const selectHasPlaceScene = createSelector([selectScenes], (scenes) =>
+  scenes.some((scene) => scene.enabled && scene.placeId !== null),
+);
+
 export const selectRankedScenes = createSelector([selectScenes], (scenes) =>
   [...scenes].sort(compareScenes),
 );

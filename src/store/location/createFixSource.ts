@@ -1,27 +1,19 @@
 import type { LocationFix } from '../../domain/model/types';
-import { FIX_TIMEOUT_MS, isFixSufficient, isFixUsable } from '../../domain/routing/fixRules';
+import { FIX_TIMEOUT_MS, isFixUsable } from '../../domain/routing/fixRules';
 import type { Clock } from '../../services/clock';
 import type { LocationProvider, PositionError } from '../../services/locationProvider';
 import type { Unsubscribe } from '../../services/unsubscribe';
 
+type FixPredicate = (fix: LocationFix) => boolean;
+
 export interface FixSource {
-  /**
-   * Resolves the first sufficient fix; at the deadline, the most accurate usable one or null.
-   * `cachedFix` competes at the deadline.
-   */
-  waitForFix(isPrecise: boolean, cachedFix: LocationFix | null): Promise<LocationFix | null>;
+  /** Resolves the first usable fix that `isSufficient` accepts, or at the deadline every usable one. */
+  collectFixes(isSufficient: FixPredicate): Promise<LocationFix[]>;
 }
 
 interface FixRequest {
-  isPrecise: boolean;
-  settle: (fix: LocationFix | null) => void;
-}
-
-function findMostAccurateFix(fixes: LocationFix[]): LocationFix | null {
-  return fixes.reduce<LocationFix | null>(
-    (best, fix) => (best === null || fix.accuracyM <= best.accuracyM ? fix : best),
-    null,
-  );
+  isSufficient: FixPredicate;
+  settle: (fixes: LocationFix[]) => void;
 }
 
 /** Concurrent requests have their own deadlines and share one watch, which ends with the last. */
@@ -30,21 +22,28 @@ export function createFixSource(locationProvider: LocationProvider, clock: Clock
   let receivedFixes: LocationFix[] = [];
   let stopWatch: Unsubscribe | null = null;
 
-  function handleFix(fix: LocationFix) {
-    if (!isFixUsable(fix, clock.getNowMs())) {
-      return;
-    }
-    receivedFixes.push(fix);
+  function getUsableFixes(): LocationFix[] {
+    return receivedFixes.filter((fix) => isFixUsable(fix, clock.getNowMs()));
+  }
+
+  function settleSufficientRequests() {
+    const usableFixes = getUsableFixes();
     for (const request of requests) {
-      if (isFixSufficient(fix, request.isPrecise)) {
-        request.settle(fix);
+      const fix = usableFixes.find(request.isSufficient);
+      if (fix) {
+        request.settle([fix]);
       }
     }
   }
 
+  function handleFix(fix: LocationFix) {
+    receivedFixes.push(fix);
+    settleSufficientRequests();
+  }
+
   function handleError(error: PositionError) {
     if (error === 'denied') {
-      requests.forEach((request) => request.settle(null));
+      requests.forEach((request) => request.settle([]));
     }
   }
 
@@ -58,23 +57,21 @@ export function createFixSource(locationProvider: LocationProvider, clock: Clock
   }
 
   return {
-    waitForFix: (isPrecise, cachedFix) =>
+    collectFixes: (isSufficient) =>
       new Promise((resolve) => {
         const request: FixRequest = {
-          isPrecise,
-          settle(fix) {
+          isSufficient,
+          settle(fixes) {
             clearTimeout(deadlineTimer);
             removeRequest(request);
-            resolve(fix);
+            resolve(fixes);
           },
         };
-        const deadlineTimer = setTimeout(() => {
-          const candidates = cachedFix ? [cachedFix, ...receivedFixes] : receivedFixes;
-          const nowMs = clock.getNowMs();
-          request.settle(findMostAccurateFix(candidates.filter((fix) => isFixUsable(fix, nowMs))));
-        }, FIX_TIMEOUT_MS);
+        const deadlineTimer = setTimeout(() => request.settle(getUsableFixes()), FIX_TIMEOUT_MS);
         requests.add(request);
         stopWatch ??= locationProvider.watchPosition(handleFix, handleError);
+        // A running watch may already have a fix that only a stricter request declined.
+        settleSufficientRequests();
       }),
   };
 }

@@ -2,13 +2,12 @@ import type { Coordinate, MapRegion } from '../../domain/geo/coordinate';
 import type { MapDatum } from '../../domain/geo/mapDatum';
 import { truncateToCodePoints } from '../../domain/model/codePoints';
 import { MAX_ADDRESS_LENGTH, MAX_PLACE_NAME_LENGTH } from '../../domain/model/limits';
-import {
-  MAX_SEARCH_RESULT_COUNT,
-  type Geocoder,
-  type GeocoderResult,
-} from '../../services/geocoder';
+import type { Geocoder, GeocoderResult } from '../../services/geocoder';
 
 const GEOCODER_TIMEOUT_MS = 10_000;
+
+/** A wider view says nothing about where the user is searching. */
+const MAX_BIAS_SPAN_M = 1_000_000;
 
 export type GeocoderReply<Value> = { isOffline: false; value: Value } | { isOffline: true };
 
@@ -39,11 +38,12 @@ export function searchPlaces(
   geocoder: Geocoder,
   datum: MapDatum,
   text: string,
-  biasRegion: MapRegion | null,
+  visibleRegion: MapRegion,
 ): Promise<GeocoderReply<GeocoderResult[]>> {
-  const mapRegion = biasRegion && { ...biasRegion, center: datum.convertToMap(biasRegion.center) };
+  const { center, spanM } = visibleRegion;
+  const mapRegion = spanM > MAX_BIAS_SPAN_M ? null : { center: datum.convertToMap(center), spanM };
   const request = geocoder.search(text, mapRegion).then((results) =>
-    results.slice(0, MAX_SEARCH_RESULT_COUNT).map((result) => ({
+    results.map((result) => ({
       ...datum.convertFromMap(result),
       name: truncateToCodePoints(result.name, MAX_PLACE_NAME_LENGTH),
       address: limitAddress(result.address),

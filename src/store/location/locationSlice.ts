@@ -9,8 +9,8 @@ interface LocationState {
   /** The latest fix, of any age. */
   fix: LocationFix | null;
   pendingRequestCount: number;
-  /** The latest request ended without a fix. */
-  hasTimedOut: boolean;
+  /** When the latest request ended, if it ended without a fix. */
+  timedOutAtMs: number | null;
 }
 
 const initialState: LocationState = {
@@ -18,7 +18,7 @@ const initialState: LocationState = {
   isPrecise: true,
   fix: null,
   pendingRequestCount: 0,
-  hasTimedOut: false,
+  timedOutAtMs: null,
 };
 
 export const locationSlice = createSlice({
@@ -28,20 +28,23 @@ export const locationSlice = createSlice({
     authorizationRead(state, { payload }: PayloadAction<LocationAuthorization>) {
       if (payload.permission !== 'granted' || payload.isPrecise !== state.isPrecise) {
         state.fix = null;
-        state.hasTimedOut = false;
+        state.timedOutAtMs = null;
       }
       state.permission = payload.permission;
       state.isPrecise = payload.isPrecise;
     },
     fixRequested(state) {
       state.pendingRequestCount += 1;
-      state.hasTimedOut = false;
+      state.timedOutAtMs = null;
     },
-    fixRequestSettled(state, { payload }: PayloadAction<LocationFix | null>) {
+    fixRequestSettled(
+      state,
+      { payload }: PayloadAction<{ fix: LocationFix | null; nowMs: number }>,
+    ) {
       state.pendingRequestCount -= 1;
-      state.hasTimedOut = payload === null;
-      if (payload && state.permission === 'granted') {
-        state.fix = payload;
+      state.timedOutAtMs = payload.fix ? null : payload.nowMs;
+      if (payload.fix && state.permission === 'granted') {
+        state.fix = payload.fix;
       }
     },
   },
@@ -50,7 +53,8 @@ export const locationSlice = createSlice({
     selectIsPrecise: (state) => state.isPrecise,
     selectLatestFix: (state) => state.fix,
     selectIsLocating: (state) => state.pendingRequestCount > 0,
-    selectHasFixTimedOut: (state) => state.hasTimedOut,
+    selectHasFixTimedOut: (state) => state.timedOutAtMs !== null,
+    selectTimedOutAtMs: (state) => state.timedOutAtMs,
     selectIsPermissionRefused: ({ permission }) =>
       permission === 'denied' || permission === 'servicesOff',
   },
@@ -63,5 +67,6 @@ export const {
   selectLatestFix,
   selectIsLocating,
   selectHasFixTimedOut,
+  selectTimedOutAtMs,
   selectIsPermissionRefused,
 } = locationSlice.selectors;

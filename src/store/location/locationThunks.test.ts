@@ -15,7 +15,7 @@ beforeEach(async () => {
 /** Starts a request and returns an object whose `fix` is set once the request settles. */
 async function startRequest(options = {}) {
   const request = {};
-  store.dispatch(requestFix({ mayPrompt: true, mayUseCache: true, ...options })).then((fix) => {
+  store.dispatch(requestFix({ mayPrompt: true, mode: 'reuse', ...options })).then((fix) => {
     request.fix = fix;
   });
   await advanceTimers();
@@ -137,4 +137,40 @@ test('a request that joins a watch has its own deadline', async () => {
 test('the watch stops with the last request', async () => {
   await cacheFix({ accuracyM: 12 });
   expect(locationProvider.activeWatchCount).toBe(0);
+});
+
+test('an unanswered prompt ends the request when the app goes to the background', async () => {
+  locationProvider.permission = 'undetermined';
+  locationProvider.promptBarrier.pause();
+  const request = await startRequest();
+  services.appLifecycle.setState('background');
+  await advanceTimers();
+  expect(request.fix).toBeNull();
+});
+
+describe('in the mode "refine"', () => {
+  test.each([
+    ['replayed', { ageMs: 110_000, accuracyM: 10 }],
+    ['amber', { ageMs: 0, accuracyM: 165 }],
+  ])('a %s fix does not end the request', async (_name, { ageMs, accuracyM }) => {
+    const request = await startRequest({ mode: 'refine' });
+    await emitFixes({ accuracyM, timestamp: services.clock.getNowMs() - ageMs }, { accuracyM: 30 });
+    expect(request.fix.accuracyM).toBe(30);
+  });
+
+  test('a current fix beats a more accurate replayed one at the deadline', async () => {
+    const request = await startRequest({ mode: 'refine' });
+    await emitFixes(
+      { accuracyM: 10, timestamp: services.clock.getNowMs() - 110_000 },
+      { accuracyM: 150 },
+    );
+    await advanceTimers(5000);
+    expect(request.fix.accuracyM).toBe(150);
+  });
+
+  test('routing that joins the watch takes the fix that it declined', async () => {
+    await startRequest({ mode: 'refine' });
+    await emitFixes({ accuracyM: 150 });
+    expect((await startRequest()).fix.accuracyM).toBe(150);
+  });
 });

@@ -1,6 +1,13 @@
 import type { LocationFix } from '../../domain/model/types';
-import { isFixSufficient, isFixUsable } from '../../domain/routing/fixRules';
+import {
+  findMostAccurateFix,
+  isFixCurrent,
+  isFixRefined,
+  isFixSufficient,
+  isFixUsable,
+} from '../../domain/routing/fixRules';
 import type { LocationAuthorization } from '../../services/locationProvider';
+import { createForegroundGuard } from '../device/createForegroundGuard';
 import type { AppThunk } from '../types';
 import {
   authorizationRead,
@@ -27,29 +34,55 @@ export function refreshAuthorization(): AppThunk<Promise<void>> {
 }
 
 export function promptIfUndetermined(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { locationProvider }) => {
-    if (selectPermission(getState()) === 'undetermined') {
-      await dispatch(storeAuthorization(locationProvider.requestAuthorization()));
+  return async (dispatch, getState, { appLifecycle, locationProvider }) => {
+    if (selectPermission(getState()) !== 'undetermined') {
+      return;
     }
+    // Locking the iPhone can dismiss the prompt without an answer, and the request never settles.
+    const guard = createForegroundGuard(appLifecycle);
+    if (await guard.waitUntilActive()) {
+      const answer = dispatch(storeAuthorization(locationProvider.requestAuthorization()));
+      await Promise.race([answer, guard.dropped]);
+    }
+    guard.drop();
   };
 }
 
 interface FixOptions {
   /** Whether to show the permission prompt when the user has not been asked yet. */
   mayPrompt: boolean;
-  /** Whether the latest fix may stand in for a new one while it is usable. */
-  mayUseCache: boolean;
+  /**
+   * `reuse`: routing's rule, under which the latest fix counts while it is usable.
+   * `renew`: the same rule without the latest fix.
+   * `refine`: the user asked, so it waits for a fix that is current and not amber.
+   */
+  mode: 'reuse' | 'renew' | 'refine';
+}
+
+function waitForFix(
+  mode: FixOptions['mode'],
+  cachedFix: LocationFix | null,
+): AppThunk<Promise<LocationFix | null>> {
+  return async (_dispatch, getState, { clock, fixSource }) => {
+    const isPrecise = selectIsPrecise(getState());
+    const newFixes = await fixSource.collectFixes((fix) =>
+      mode === 'refine'
+        ? isFixRefined(fix, isPrecise, clock.getNowMs())
+        : isFixSufficient(fix, isPrecise),
+    );
+    const nowMs = clock.getNowMs();
+    const fixes = cachedFix && isFixUsable(cachedFix, nowMs) ? [cachedFix, ...newFixes] : newFixes;
+    const preferredFixes = mode === 'refine' ? fixes.filter((fix) => isFixCurrent(fix, nowMs)) : [];
+    return findMostAccurateFix(preferredFixes) ?? findMostAccurateFix(fixes);
+  };
 }
 
 /** Resolves null without permission or when no fix arrives. The deadline starts after the prompt. */
-export function requestFix({
-  mayPrompt,
-  mayUseCache,
-}: FixOptions): AppThunk<Promise<LocationFix | null>> {
-  return async (dispatch, getState, { clock, fixSource }) => {
+export function requestFix({ mayPrompt, mode }: FixOptions): AppThunk<Promise<LocationFix | null>> {
+  return async (dispatch, getState, { clock }) => {
     function getCachedFix() {
       const fix = selectLatestFix(getState());
-      return mayUseCache && fix && isFixUsable(fix, clock.getNowMs()) ? fix : null;
+      return mode === 'reuse' && fix && isFixUsable(fix, clock.getNowMs()) ? fix : null;
     }
 
     const cachedFix = getCachedFix();
@@ -66,8 +99,8 @@ export function requestFix({
     }
 
     dispatch(fixRequested());
-    const fix = await fixSource.waitForFix(selectIsPrecise(getState()), getCachedFix());
-    dispatch(fixRequestSettled(fix));
+    const fix = await dispatch(waitForFix(mode, getCachedFix()));
+    dispatch(fixRequestSettled({ fix, nowMs: clock.getNowMs() }));
     return fix;
   };
 }

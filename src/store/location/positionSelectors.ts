@@ -3,6 +3,7 @@ import { getDistanceM } from '../../domain/geo/getDistanceM';
 import { getMapDatum } from '../../domain/geo/mapDatum';
 import { findCurrentPlace } from '../../domain/routing/findCurrentPlace';
 import { selectPlaces, selectScenes } from '../configuration/selectors';
+import { selectUsableFix } from '../routing/previewSelectors';
 import { selectAddressLookup } from './addressSlice';
 import { selectLatestFix } from './locationSlice';
 
@@ -18,9 +19,9 @@ export const selectFixAddressLookup = createSelector(
       : null,
 );
 
-/** The saved place that the latest fix is at, whatever its age. */
-export const selectLatestPlace = createSelector(
-  [selectPlaces, selectScenes, selectLatestFix],
+/** The saved place that the device is at, while its fix is usable. */
+export const selectCurrentPlace = createSelector(
+  [selectPlaces, selectScenes, selectUsableFix],
   (places, scenes, fix) => (fix ? findCurrentPlace(places, scenes, fix) : undefined),
 );
 

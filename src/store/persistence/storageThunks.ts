@@ -4,10 +4,13 @@ import { selectConfiguration, selectSettings } from '../configuration/selectors'
 import type { AppThunk } from '../types';
 import { loadFailed, selectIsLoaded, storageSynchronized, writeFailed } from './storageSlice';
 
-/** Resolves whether the stored data was readable. */
+/** Resolves whether the stored data was readable. Once it is loaded, it is not read again. */
 export function loadConfiguration(): AppThunk<Promise<boolean>> {
-  return (dispatch, _getState, { persistence }) =>
+  return (dispatch, getState, { persistence }) =>
     persistence.enqueue(async (access) => {
+      if (selectIsLoaded(getState())) {
+        return true;
+      }
       const result = await access.readConfiguration();
       if (!result.ok) {
         dispatch(loadFailed(result.failure));

@@ -3,8 +3,8 @@ import { toTimestamp } from '../../domain/model/timestamps';
 import { getLocalTime, type LocalTime } from '../../domain/routing/getLocalTime';
 import { isLocationRequired } from '../../domain/routing/isLocationRequired';
 import { resolveRoute } from '../../domain/routing/resolveRoute';
-import { selectConfiguration } from '../configuration/selectors';
-import { selectIsPermissionRefused, selectIsPrecise } from '../location/locationSlice';
+import { selectConfiguration, selectHasPlaceScene } from '../configuration/selectors';
+import { selectIsPrecise } from '../location/locationSlice';
 import { promptIfUndetermined, requestFix } from '../location/locationThunks';
 import type { AppThunk } from '../types';
 
@@ -18,19 +18,16 @@ function locateForRoute(localTime: LocalTime): AppThunk<Promise<RouteLocation>> 
   return async (dispatch, getState) => {
     const configuration = selectConfiguration(getState());
     if (isLocationRequired(configuration, localTime)) {
-      const fix = await dispatch(requestFix({ mayPrompt: true, mayUseCache: true }));
+      const fix = await dispatch(requestFix({ mayPrompt: true, mode: 'reuse' }));
       if (fix === null) {
         return { fix, locationStatus: 'unavailable' };
       }
       return { fix, locationStatus: selectIsPrecise(getState()) ? 'available' : 'imprecise' };
     }
 
-    if (configuration.scenes.some((scene) => scene.enabled && scene.placeId !== null)) {
+    if (selectHasPlaceScene(getState())) {
       // Uses the permission read at launch or activation, so that the trigger awaits no new read.
       await dispatch(promptIfUndetermined());
-      if (selectIsPermissionRefused(getState())) {
-        return { fix: null, locationStatus: 'unavailable' };
-      }
     }
     return { fix: null, locationStatus: 'notNeeded' };
   };

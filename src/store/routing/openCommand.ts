@@ -1,8 +1,8 @@
 import type { Command, LastRoute, OpenStatus } from '../../domain/model/types';
-import { settingsChanged } from '../configuration/configurationSlice';
 import { selectLastRoute } from '../configuration/selectors';
 import type { AppThunk } from '../types';
 import { checkTarget, openTarget, type OpenOutcome, type Target } from './openTarget';
+import { isLocationUnavailable, recordRoute } from './recordRoute';
 import { failureChanged, type RouteFailure } from './routingSlice';
 
 const OPEN_STATUS_BY_OUTCOME: Record<OpenOutcome, OpenStatus> = {
@@ -30,8 +30,7 @@ export function openCheckedCommand(
 
     // A later run or an import may have replaced lastRoute while iOS was asking the user.
     if (route && selectLastRoute(getState())?.at === route.at) {
-      const lastRoute = { ...route, openStatus: OPEN_STATUS_BY_OUTCOME[outcome] };
-      dispatch(settingsChanged({ lastRoute }));
+      dispatch(recordRoute(route, OPEN_STATUS_BY_OUTCOME[outcome]));
     }
     if (outcome === 'opened') {
       dispatch(failureChanged(null));
@@ -43,15 +42,16 @@ export function openCheckedCommand(
         commandId: command.id,
         sceneId: route?.sceneId ?? null,
         reason: route?.reason ?? null,
-        isLocationUnavailable: route?.locationStatus === 'unavailable',
+        isLocationUnavailable: route !== null && isLocationUnavailable(getState(), route),
       }),
     );
   };
 }
 
-/** Opens a command without routing, as a pinned tile does. */
+/** Opens a command without routing, as a pinned tile does. It drops a run that is still waiting. */
 export function openCommand(command: Command): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { urlOpener }) => {
+  return async (dispatch, _getState, { urlOpener, latestRun }) => {
+    latestRun.guard?.drop();
     const target = await checkTarget(urlOpener, command.url);
     await dispatch(openCheckedCommand(command, target, null));
   };

@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isFixUsable } from '../../domain/routing/fixRules';
+import { isFixUsable, isRecent } from '../../domain/routing/fixRules';
 import { getLocalTime } from '../../domain/routing/getLocalTime';
 import { isLocationRequired } from '../../domain/routing/isLocationRequired';
 import { resolveRoute, type Route } from '../../domain/routing/resolveRoute';
 import { selectRoutingRules } from '../configuration/selectors';
 import { selectDeviceTime } from '../device/deviceSlice';
 import {
-  selectHasFixTimedOut,
   selectIsPermissionRefused,
   selectLatestFix,
+  selectTimedOutAtMs,
 } from '../location/locationSlice';
 import type { RootState } from '../types';
 
@@ -30,12 +30,12 @@ export function selectUsableFix(state: RootState) {
   return fix && isFixUsable(fix, selectDeviceTime(state).nowMs) ? fix : null;
 }
 
-/** No usable fix exists, and the last attempt to get one was refused or timed out. */
+/** No usable fix exists, and the last attempt to get one was refused, or timed out as recently as a fix would count. */
 export function selectIsLocationUnavailable(state: RootState) {
-  return (
-    selectUsableFix(state) === null &&
-    (selectIsPermissionRefused(state) || selectHasFixTimedOut(state))
-  );
+  const timedOutAtMs = selectTimedOutAtMs(state);
+  const hasRecentTimeout =
+    timedOutAtMs !== null && isRecent(timedOutAtMs, selectDeviceTime(state).nowMs);
+  return selectUsableFix(state) === null && (selectIsPermissionRefused(state) || hasRecentTimeout);
 }
 
 /** What Go would open now. */

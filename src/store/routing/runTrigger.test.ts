@@ -4,6 +4,7 @@ import {
   getCommuterConfiguration,
   startTestApp,
 } from '../../../dev/testing/startTestApp';
+import { openCommand } from './openCommand';
 import { runGo } from './runTrigger';
 
 const TUESDAY_AT_WORK = '2027-01-12T10:00:00Z';
@@ -119,6 +120,18 @@ describe('location', () => {
     expect(getLastRoute().locationStatus).toBe('unavailable');
   });
 
+  test('permission granted while in the background is not noted as unavailable', async () => {
+    services.clock.setTime(TUESDAY_AT_WORK);
+    services.locationProvider.permission = 'denied';
+    store = await startTestApp(services);
+    services.appLifecycle.setState('background');
+    services.locationProvider.permission = 'granted';
+    await sendLink('cuehop://route');
+    services.appLifecycle.setState('active');
+    await advanceTimers();
+    expect(getLastRoute().locationStatus).toBe('notNeeded');
+  });
+
   test('Precise Location off is noted', async () => {
     Object.assign(services.locationProvider, { isPrecise: false, accuracyM: 5000 });
     await startAndGo();
@@ -182,6 +195,31 @@ describe('app state', () => {
     expect(services.urlOpener.openCalls).toEqual([]);
   });
 
+  test('a dropped run does not block the next trigger', async () => {
+    services.locationProvider.position = null;
+    await startAndGo();
+    await setAppStates('background', 'active');
+    await sendLink(SPOTIFY_LINK);
+    expect(services.urlOpener.openedUrls).toEqual(['spotify://']);
+  });
+
+  test('an unanswered prompt does not keep a cold link on the launch screen', async () => {
+    services.locationProvider.permission = 'undetermined';
+    services.locationProvider.promptBarrier.pause();
+    services.linkSource.initialUrl = 'cuehop://route';
+    store = await startTestApp(services);
+    await setAppStates('inactive', 'background', 'active');
+    expect(store.getState().routing.isLaunchComplete).toBe(true);
+  });
+
+  test('a pinned tile drops a run that waits for a fix', async () => {
+    services.locationProvider.fixDelayMs = 1000;
+    await startAndGo();
+    store.dispatch(openCommand(store.getState().configuration.commands[3]));
+    await advanceTimers(1000);
+    expect(services.urlOpener.openedUrls).toEqual(['spotify://']);
+  });
+
   test('a run survives an inactive period', async () => {
     services.locationProvider.fixDelayMs = 1000;
     await startAndGo();
@@ -220,6 +258,14 @@ describe('links', () => {
     await sendLink(SPOTIFY_LINK);
     services.storage.readBarrier.resume();
     await advanceTimers();
+    expect(services.urlOpener.openedUrls).toEqual(['spotify://']);
+  });
+
+  test('a link reads storage again after a failed read', async () => {
+    services.storage.shouldFailReads = true;
+    await startTestApp(services);
+    services.storage.shouldFailReads = false;
+    await sendLink(SPOTIFY_LINK);
     expect(services.urlOpener.openedUrls).toEqual(['spotify://']);
   });
 

@@ -1,13 +1,13 @@
 import { parseDeepLink, type DeepLink } from '../../domain/links/parseDeepLink';
 import type { Command, LastRoute } from '../../domain/model/types';
-import { settingsChanged } from '../configuration/configurationSlice';
 import { selectCommandById } from '../configuration/selectors';
+import { createForegroundGuard, type ForegroundGuard } from '../device/createForegroundGuard';
 import { selectIsLoaded } from '../persistence/storageSlice';
 import type { AppThunk } from '../types';
-import { createForegroundGuard, type ForegroundGuard } from './createForegroundGuard';
 import { decideRoute } from './decideRoute';
 import { openCheckedCommand, reportFailure } from './openCommand';
 import { checkTarget } from './openTarget';
+import { isLocationUnavailable, recordRoute } from './recordRoute';
 import {
   linkSettled,
   runEnded,
@@ -31,7 +31,7 @@ function startOpen(
     }
     const targetCheck = checkTarget(urlOpener, command.url);
     if (route) {
-      dispatch(settingsChanged({ lastRoute: { ...route, openStatus: 'pending' } }));
+      dispatch(recordRoute(route, 'pending'));
     }
     const target = await targetCheck;
     if (!(await guard.waitUntilActive())) {
@@ -49,9 +49,13 @@ function startRoute(triggerMs: number, guard: ForegroundGuard): AppThunk<Promise
       return dispatch(startOpen(command, route, guard));
     }
     if (await guard.waitUntilActive()) {
-      dispatch(settingsChanged({ lastRoute: route }));
-      const isLocationUnavailable = route.locationStatus === 'unavailable';
-      dispatch(reportFailure({ type: 'noRoute', isLocationUnavailable }));
+      dispatch(recordRoute(route));
+      dispatch(
+        reportFailure({
+          type: 'noRoute',
+          isLocationUnavailable: isLocationUnavailable(getState(), route),
+        }),
+      );
     }
     return null;
   };
@@ -77,22 +81,26 @@ function startRequest(
 
 /** The one path of every trigger. Resolves when the run ends, which is when `openUrl` is called. */
 function runTrigger(request: DeepLink, source: TriggerSource): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { appLifecycle, clock }) => {
+  return async (dispatch, getState, { appLifecycle, clock, latestRun }) => {
     if (!selectIsLoaded(getState()) || selectIsRunning(getState())) {
       return;
     }
     const nowMs = clock.getNowMs();
     const guard = createForegroundGuard(appLifecycle);
+    latestRun.guard = guard;
     let startedOpen: StartedOpen = null;
     dispatch(runStarted({ source, nowMs }));
     try {
       if (source === 'link' && selectIsLinkLoop(getState())) {
         dispatch(reportFailure({ type: 'loop' }));
       } else {
-        startedOpen = await dispatch(startRequest(request, nowMs, guard));
+        startedOpen = await Promise.race([
+          dispatch(startRequest(request, nowMs, guard)),
+          guard.dropped,
+        ]);
       }
     } finally {
-      guard.dispose();
+      guard.drop();
       dispatch(runEnded());
       if (source === 'link') {
         void Promise.resolve(startedOpen?.settlement).then(() => dispatch(linkSettled()));

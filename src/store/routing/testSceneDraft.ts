@@ -14,11 +14,17 @@ const UNSAVED_ID = 'unsaved';
 export interface SceneTestResult {
   localTime: LocalTime;
   explanation: SceneExplanation | undefined;
+  /** A fix could have changed the result, and none was available. */
+  isLocationUnavailable: boolean;
 }
 
 /** The scene that saving `draft` would store. A draft can be tested before it has a command. */
 function toCandidateScene(draft: SceneDraft, savedScene: Scene | undefined, nowMs: number): Scene {
-  const fields = { ...draft, commandId: draft.commandId ?? UNSAVED_ID };
+  const fields = {
+    ...draft,
+    commandId: draft.commandId ?? UNSAVED_ID,
+    danglingReferences: undefined,
+  };
   if (!savedScene) {
     const createdAt = toTimestamp(nowMs);
     return { ...fields, id: UNSAVED_ID, createdAt, updatedAt: createdAt };
@@ -44,12 +50,10 @@ export function testSceneDraft(
     const needsFix =
       evaluateSchedule(candidate, localTime) === 'matches' &&
       (candidate.placeId !== null || isLocationRequired(rules, localTime));
-    const fix = needsFix
-      ? await dispatch(requestFix({ mayPrompt: true, mayUseCache: true }))
-      : null;
+    const fix = needsFix ? await dispatch(requestFix({ mayPrompt: true, mode: 'reuse' })) : null;
     const explanation = explainScenes(rules, localTime, fix).find(
       ({ scene }) => scene === candidate,
     );
-    return { localTime, explanation };
+    return { localTime, explanation, isLocationUnavailable: needsFix && fix === null };
   };
 }

@@ -4,13 +4,12 @@ import { buildDayTimeline } from '../../domain/routing/buildDayTimeline';
 import { filterScenesByPlace } from '../../domain/routing/filterScenesByPlace';
 import { findShadowingScene } from '../../domain/routing/findShadowingScene';
 import { selectPlaces, selectRankedScenes, selectRoutingRules } from '../configuration/selectors';
-import { selectLatestFix } from '../location/locationSlice';
 import type { RootState } from '../types';
-import { selectLocalTime } from './previewSelectors';
+import { selectLocalTime, selectUsableFix } from './previewSelectors';
 
-/** Today, for someone who stays at the latest fix. */
+/** Today, for someone who stays where they are. Without a fix it skips scenes with a place. */
 export const selectTodayTimeline = createSelector(
-  [selectRoutingRules, selectLatestFix, (state: RootState) => selectLocalTime(state).weekday],
+  [selectRoutingRules, selectUsableFix, (state: RootState) => selectLocalTime(state).weekday],
   (rules, fix, weekday) => buildDayTimeline(filterScenesByPlace(rules, fix), weekday),
 );
 

@@ -12,7 +12,12 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectSortedPlaces } from '../../../store/configuration/selectors';
 import { selectMapDatum } from '../../../store/location/positionSelectors';
 import { formatCoordinate } from '../../../utils/formatLocation';
-import { BuilderLayout, OptionChips, toCommandTitle, type BuilderFormProps } from './BuilderLayout';
+import {
+  BuilderLayout,
+  OptionChips,
+  formatCommandTitle,
+  type BuilderFormProps,
+} from './BuilderLayout';
 
 const TRAVEL_MODE_ICONS: Record<TravelMode, string> = {
   Transit: '🚇',
@@ -28,7 +33,7 @@ export function DirectionsBuilder({ onBack, onBuild }: BuilderFormProps) {
 
   function buildCommand(place: Place) {
     onBuild({
-      title: toCommandTitle(`To ${place.name}`),
+      title: formatCommandTitle(`To ${place.name}`),
       url: buildDirectionsUrl(convertToMap(place), travelMode),
       icon: TRAVEL_MODE_ICONS[travelMode],
       color: COMMAND_COLORS.teal,

@@ -5,7 +5,12 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionFooter } from '../../../components/SectionHeader';
 import { COMMAND_COLORS } from '../../../constants/theme';
 import { buildPhoneUrl } from '../../../domain/links/buildUrls';
-import { BuilderLayout, OptionChips, toCommandTitle, type BuilderFormProps } from './BuilderLayout';
+import {
+  BuilderLayout,
+  OptionChips,
+  formatCommandTitle,
+  type BuilderFormProps,
+} from './BuilderLayout';
 
 const ACTIONS = {
   Call: { scheme: 'tel', icon: '📞', note: 'Your iPhone asks before it dials.' },
@@ -25,13 +30,18 @@ export function PhoneBuilder({ onBack, onBuild }: BuilderFormProps) {
   function buildCommand() {
     setIsSubmitted(true);
     if (url !== null) {
-      const title = toCommandTitle(`${actionName} ${phoneNumber.trim()}`);
+      const title = formatCommandTitle(`${actionName} ${phoneNumber.trim()}`);
       onBuild({ title, url, icon, color: COMMAND_COLORS.green });
     }
   }
 
   return (
-    <BuilderLayout title="Call or message" onBack={onBack} onNext={buildCommand}>
+    <BuilderLayout
+      title="Call or message"
+      onBack={onBack}
+      onNext={buildCommand}
+      isDirty={phoneNumber !== ''}
+    >
       <ScreenScrollView>
         <OptionChips
           options={['Call', 'Message']}

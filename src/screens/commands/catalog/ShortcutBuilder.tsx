@@ -6,7 +6,7 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionFooter, SectionHeader } from '../../../components/SectionHeader';
 import { COMMAND_COLORS } from '../../../constants/theme';
 import { buildShortcutUrl } from '../../../domain/links/buildUrls';
-import { BuilderLayout, toCommandTitle, type BuilderFormProps } from './BuilderLayout';
+import { BuilderLayout, formatCommandTitle, type BuilderFormProps } from './BuilderLayout';
 
 const STEPS = [
   'In the Shortcuts app, tap + and add the action “Open App”.',
@@ -24,7 +24,7 @@ export function ShortcutBuilder({ onBack, onBuild }: BuilderFormProps) {
     setIsSubmitted(true);
     if (!isEmpty) {
       onBuild({
-        title: toCommandTitle(shortcutName),
+        title: formatCommandTitle(shortcutName),
         url: buildShortcutUrl(shortcutName),
         icon: '🧩',
         color: COMMAND_COLORS.indigo,
@@ -33,7 +33,7 @@ export function ShortcutBuilder({ onBack, onBuild }: BuilderFormProps) {
   }
 
   return (
-    <BuilderLayout title="Run a shortcut" onBack={onBack} onNext={buildCommand}>
+    <BuilderLayout title="Run a shortcut" onBack={onBack} onNext={buildCommand} isDirty={!isEmpty}>
       <ScreenScrollView>
         <ListGroup>
           <TextFieldRow
@@ -42,6 +42,7 @@ export function ShortcutBuilder({ onBack, onBuild }: BuilderFormProps) {
             field={{ value: shortcutName, setValue: setShortcutName, error }}
             placeholder="The shortcut’s name"
             autoFocus
+            autoCapitalize="none"
             autoCorrect={false}
             returnKeyType="next"
             onSubmitEditing={buildCommand}

@@ -182,3 +182,12 @@ test.each([
   await pressButton(buttonName);
   expect(screen.getByLabelText('Link')).toHaveDisplayValue('mailto:');
 });
+
+test('"Edit command" returns to the editor that is already open on that command', async () => {
+  await openEditor();
+  await typeText('Title', 'Inbox');
+  services.urlOpener.installedSchemes.clear();
+  await runAndAdvance(() => services.linkSource.emit(`cuehop://open?command=${command.id}`), 500);
+  await pressButton('Edit command');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Inbox');
+});

@@ -7,7 +7,9 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useRecordLimit } from '../../../hooks/useRecordLimit';
 import { saveCommand } from '../../../store/configuration/commandThunks';
 import { selectCommandById } from '../../../store/configuration/selectors';
+import { toastShown } from '../../../store/toast/toastSlice';
 import type { ScreenProps } from '../../../types/navigation';
+import { quoteName } from '../../../utils/formatText';
 import { useAssignCommand } from '../useAssignCommand';
 import { CommandFields } from './CommandFields';
 import { SavedCommandActions } from './SavedCommandActions';
@@ -33,6 +35,10 @@ export function CommandEditorScreen({ route }: ScreenProps<'CommandEditor'>) {
       const savedCommandId = dispatch(saveCommand(draft, commandId));
       discardGuard.allowExit();
       assignCommand(savedCommandId);
+      // A new command goes last, where it can be out of sight.
+      if (!command && !assignment) {
+        dispatch(toastShown(`Added ${quoteName(draft.title.trim())}`));
+      }
     }
   }
 

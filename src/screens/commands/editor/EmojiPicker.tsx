@@ -16,7 +16,8 @@ function EmojiInput({ onChange }: { onChange: (emoji: string) => void }) {
 
   function changeText(newText: string) {
     const lastEmoji = newText.match(createEmojiRegex())?.at(-1);
-    setText(lastEmoji ?? newText);
+    // Other text is dropped, so that the placeholder's instruction stays visible above the keyboard.
+    setText(lastEmoji ?? '');
     setError(
       lastEmoji || newText === '' ? undefined : 'Switch to the emoji keyboard and pick one.',
     );
@@ -29,7 +30,7 @@ function EmojiInput({ onChange }: { onChange: (emoji: string) => void }) {
     <TextFieldRow
       label="Emoji"
       field={{ value: text, setValue: changeText, error }}
-      placeholder="Type any emoji"
+      placeholder="Use the emoji keyboard"
       autoFocus
       autoCorrect={false}
     />

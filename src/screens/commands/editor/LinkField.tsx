@@ -2,13 +2,14 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../../components/Button';
 import { TextFieldRow } from '../../../components/form/TextFieldRow';
+import { NOT_INSTALLED_MESSAGE } from '../../../constants/messages';
 import { parseCommandUrl } from '../../../domain/links/parseCommandUrl';
 import { useServices } from '../../../hooks/useServices';
 import { checkTarget, openTarget, type OpenFailure } from '../../../store/routing/openTarget';
 import { useCommandField } from './useCommandField';
 
 const OPEN_FAILURE_MESSAGES: Record<OpenFailure, string> = {
-  notInstalled: 'Target app not installed',
+  notInstalled: NOT_INSTALLED_MESSAGE,
   maybeNotInstalled: 'It didn’t open. The app may not be installed.',
   openFailed: 'It didn’t open. Check the link.',
 };

@@ -3,29 +3,36 @@ import { StyleSheet, View } from 'react-native';
 import { AccuracyBadge } from '../../../components/AccuracyBadge';
 import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
+import { PERMISSION_TEXTS } from '../../../constants/permissionTexts';
 import { SCREEN_MARGIN } from '../../../constants/theme';
-import type { LocationFix } from '../../../domain/model/types';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useAppSelector } from '../../../hooks/useAppStore';
 import { useOpenSystemSettings } from '../../../hooks/useOpenSystemSettings';
 import { useServices } from '../../../hooks/useServices';
 import {
   selectHasFixTimedOut,
-  selectIsPermissionRefused,
   selectIsPrecise,
+  selectPermission,
 } from '../../../store/location/locationSlice';
-import { requestFix } from '../../../store/location/locationThunks';
 import { selectUsableFix } from '../../../store/routing/previewSelectors';
+import type { RootState } from '../../../store/types';
 import { getAccuracyAdvice } from '../../../utils/formatLocation';
 
-function AccuracyHint() {
+function selectRefusalText(state: RootState) {
+  const permission = selectPermission(state);
+  return permission === 'denied' || permission === 'servicesOff'
+    ? PERMISSION_TEXTS[permission]
+    : null;
+}
+
+function AccuracyHint({ hasUserAsked }: { hasUserAsked: boolean }) {
   const fix = useAppSelector(selectUsableFix);
   const isPrecise = useAppSelector(selectIsPrecise);
-  const isRefused = useAppSelector(selectIsPermissionRefused);
+  const refusalText = useAppSelector(selectRefusalText);
   const hasTimedOut = useAppSelector(selectHasFixTimedOut);
-  if (isRefused) {
-    return <Badge isFloating icon="map-marker-off" label="Location is off for Cuehop" />;
+  if (refusalText) {
+    return <Badge isFloating icon="map-marker-off" label={refusalText.title} />;
   }
-  if (hasTimedOut) {
+  if (hasTimedOut && (hasUserAsked || fix === null)) {
     return (
       <Badge isFloating icon="alert" tone="warning" label="Couldn’t find you. Try again outdoors" />
     );
@@ -42,17 +49,22 @@ function AccuracyHint() {
 }
 
 /** The accuracy hint and "Locate me", along the bottom of the map. */
-export function LocateControls({ onLocate }: { onLocate: (fix: LocationFix) => void }) {
-  const dispatch = useAppDispatch();
+export function LocateControls({ onLocate }: { onLocate: () => Promise<void> }) {
   const { dialogs } = useServices();
   const openSystemSettings = useOpenSystemSettings();
-  const isRefused = useAppSelector(selectIsPermissionRefused);
-  const [isLocating, setIsLocating] = useState(false);
+  const refusalText = useAppSelector(selectRefusalText);
+  const [requestStatus, setRequestStatus] = useState<'none' | 'pending' | 'settled'>('none');
 
-  async function offerSettings() {
+  async function locateDevice() {
+    if (refusalText === null) {
+      setRequestStatus('pending');
+      await onLocate();
+      setRequestStatus('settled');
+      return;
+    }
     const isConfirmed = await dialogs.confirm({
-      title: 'Location is off for Cuehop',
-      message: 'Allow it in Settings, or search or long-press the map to pick a place.',
+      title: refusalText.title,
+      message: `${refusalText.message}, or search or long-press the map.`,
       confirmLabel: 'Open Settings',
     });
     if (isConfirmed) {
@@ -60,26 +72,17 @@ export function LocateControls({ onLocate }: { onLocate: (fix: LocationFix) => v
     }
   }
 
-  async function locateDevice() {
-    setIsLocating(true);
-    const fix = await dispatch(requestFix({ mayPrompt: true, mayUseCache: false }));
-    setIsLocating(false);
-    if (fix) {
-      onLocate(fix);
-    }
-  }
-
   return (
     <View style={styles.controls}>
       <View style={styles.hint}>
-        <AccuracyHint />
+        <AccuracyHint hasUserAsked={requestStatus !== 'none'} />
       </View>
       <IconButton
         icon="crosshairs-gps"
         label="Locate me"
         color="accentText"
-        isBusy={isLocating}
-        onPress={() => void (isRefused ? offerSettings() : locateDevice())}
+        isBusy={requestStatus === 'pending'}
+        onPress={() => void locateDevice()}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMap } from '../../../components/AppMap';
@@ -6,14 +6,15 @@ import { IconButton } from '../../../components/IconButton';
 import { SearchField } from '../../../components/SearchField';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import type { Coordinate } from '../../../domain/geo/coordinate';
-import { DEFAULT_RADIUS_M } from '../../../domain/model/defaults';
-import { useAppSelector } from '../../../hooks/useAppStore';
+import { createRadiusLookup } from '../../../domain/routing/findCurrentPlace';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useServices } from '../../../hooks/useServices';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { GeocoderResult } from '../../../services/geocoder';
-import { selectPlaceById } from '../../../store/configuration/selectors';
+import { selectPlaceById, selectScenes } from '../../../store/configuration/selectors';
 import { selectPermission } from '../../../store/location/locationSlice';
+import { requestFix } from '../../../store/location/locationThunks';
 import { LocateControls } from './LocateControls';
 import { PickerPanel, type PickerProps } from './PickerPanel';
 import { SearchSuggestions } from './SearchSuggestions';
@@ -23,15 +24,18 @@ import { usePin } from './usePin';
 export function PickerLayout(pickerProps: PickerProps) {
   const { editedPlace, scene } = pickerProps;
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const { haptics } = useServices();
   const { top } = useSafeAreaInsets();
   const isGranted = useAppSelector((state) => selectPermission(state) === 'granted');
   const scenePlace = useAppSelector((state) => selectPlaceById(state, scene?.placeId));
+  const scenes = useAppSelector(selectScenes);
   const [query, setQuery] = useState('');
+  const isAwaitingFixRef = useRef(false);
   const pin = usePin(editedPlace !== undefined);
   const coordinate = pin.coordinate ?? scenePlace ?? null;
-  const circleRadiusM = scene?.radiusM ?? DEFAULT_RADIUS_M;
+  const circleRadiusM = scene?.radiusM ?? createRadiusLookup(scenes)(editedPlace?.id ?? null);
   const { region, visibleRegionRef, centerOn, trackRegion } = usePickerCamera(
     coordinate,
     circleRadiusM,
@@ -41,8 +45,14 @@ export function PickerLayout(pickerProps: PickerProps) {
     [circleRadiusM, coordinate],
   );
 
+  /** Every way of picking passes through here, so it also cancels a pending "Locate me". */
+  function changeQuery(text: string) {
+    isAwaitingFixRef.current = false;
+    setQuery(text);
+  }
+
   function closeSearch() {
-    setQuery('');
+    changeQuery('');
     Keyboard.dismiss();
   }
 
@@ -52,9 +62,19 @@ export function PickerLayout(pickerProps: PickerProps) {
     void pin.dropPin(position);
   }
 
-  function pickDevicePosition(position: Coordinate) {
-    dropPin(position);
-    centerOn(position);
+  /** Centres on the device and drops the pin there. A saved place moves only by a deliberate pick. */
+  function followFix(fix: Coordinate | null) {
+    if (fix && isAwaitingFixRef.current) {
+      centerOn(fix);
+      if (!editedPlace) {
+        dropPin(fix);
+      }
+    }
+  }
+
+  async function locateDevice() {
+    isAwaitingFixRef.current = true;
+    followFix(await dispatch(requestFix({ mayPrompt: true, mode: 'refine' })));
   }
 
   function pickSearchResult(result: GeocoderResult) {
@@ -77,7 +97,7 @@ export function PickerLayout(pickerProps: PickerProps) {
             onRegionChange={trackRegion}
             style={styles.fill}
           />
-          <LocateControls onLocate={pickDevicePosition} />
+          <LocateControls onLocate={locateDevice} />
         </View>
         <PickerPanel {...pickerProps} pin={pin} />
         <View style={[styles.searchLayer, { top: top + 4 }]}>
@@ -86,7 +106,7 @@ export function PickerLayout(pickerProps: PickerProps) {
             <SearchField
               placeholder="Search, or long-press the map"
               value={query}
-              onChangeText={setQuery}
+              onChangeText={changeQuery}
               style={styles.fill}
             />
           </View>

@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useRecordLimit } from '../../../hooks/useRecordLimit';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { savePlace } from '../../../store/configuration/placeThunks';
+import { fillMissingAddress, savePlace } from '../../../store/configuration/placeThunks';
 import { selectPlaceById } from '../../../store/configuration/selectors';
 import { toastShown } from '../../../store/toast/toastSlice';
 import type { ScreenProps } from '../../../types/navigation';
@@ -24,7 +24,6 @@ export function PlacePickerScreen({ route }: ScreenProps<'PlacePicker'>) {
     : EMPTY_PLACE_VALUES;
 
   function returnToScene(pickedPlaceId: string | null) {
-    discardGuard.allowExit();
     navigation.popTo('SceneEditor', { pickedValues: { placeId: pickedPlaceId } }, { merge: true });
   }
 
@@ -33,11 +32,12 @@ export function PlacePickerScreen({ route }: ScreenProps<'PlacePicker'>) {
       return;
     }
     const savedPlaceId = dispatch(savePlace({ lat, lon, name, address }, placeId));
+    void dispatch(fillMissingAddress(savedPlaceId));
+    discardGuard.allowExit();
     if (scene) {
       returnToScene(savedPlaceId);
       return;
     }
-    discardGuard.allowExit();
     navigation.goBack();
     if (initialPin) {
       dispatch(toastShown('Place saved'));

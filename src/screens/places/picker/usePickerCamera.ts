@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Coordinate, MapRegion } from '../../../domain/geo/coordinate';
 import { frameCircle } from '../../../domain/geo/frameCircle';
+import { getDistanceM } from '../../../domain/geo/getDistanceM';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { selectPlaces } from '../../../store/configuration/selectors';
 import { selectLatestFix } from '../../../store/location/locationSlice';
@@ -8,6 +9,9 @@ import { requestFix } from '../../../store/location/locationThunks';
 
 const WORLD_REGION: MapRegion = { center: { lat: 30, lon: 10 }, spanM: 8_000_000 };
 const SPAN_TO_RADIUS_RATIO = 4;
+
+/** MapKit adjusts a region slightly to fit the view. A larger shift is the user's pan. */
+const MAX_FIT_SHIFT_RATIO = 0.1;
 
 /** Starts on the marker, else the device, else a saved place, else the world. */
 export function usePickerCamera(markerCoordinate: Coordinate | null, radiusM: number) {
@@ -20,27 +24,28 @@ export function usePickerCamera(markerCoordinate: Coordinate | null, radiusM: nu
     initialCenter ? frameCircle(initialCenter, radiusM, SPAN_TO_RADIUS_RATIO) : WORLD_REGION,
   );
   const visibleRegionRef = useRef(region);
-  const hasMarkerRef = useRef(false);
 
-  useEffect(() => {
-    hasMarkerRef.current = markerCoordinate !== null;
-  }, [markerCoordinate]);
+  function centerOn(center: Coordinate) {
+    setRegion(frameCircle(center, radiusM, SPAN_TO_RADIUS_RATIO));
+  }
+
+  function trackRegion(visibleRegion: MapRegion) {
+    visibleRegionRef.current = visibleRegion;
+  }
+
+  const followFirstFix = useEffectEvent((fix: Coordinate | null) => {
+    const panDistanceM = getDistanceM(visibleRegionRef.current.center, region.center);
+    if (fix && markerCoordinate === null && panDistanceM < region.spanM * MAX_FIT_SHIFT_RATIO) {
+      centerOn(fix);
+    }
+  });
 
   // Also feeds the accuracy hint. Only "Locate me" shows the permission prompt.
   useEffect(() => {
-    void dispatch(requestFix({ mayPrompt: false, mayUseCache: true })).then((fix) => {
-      if (fix && !hasMarkerRef.current) {
-        setRegion(frameCircle(fix, radiusM, SPAN_TO_RADIUS_RATIO));
-      }
-    });
-  }, [dispatch, radiusM]);
+    void dispatch(requestFix({ mayPrompt: false, mode: 'reuse' })).then((fix) =>
+      followFirstFix(fix),
+    );
+  }, [dispatch]);
 
-  return {
-    region,
-    visibleRegionRef,
-    centerOn: (center: Coordinate) => setRegion(frameCircle(center, radiusM, SPAN_TO_RADIUS_RATIO)),
-    trackRegion: (visibleRegion: MapRegion) => {
-      visibleRegionRef.current = visibleRegion;
-    },
-  };
+  return { region, visibleRegionRef, centerOn, trackRegion };
 }

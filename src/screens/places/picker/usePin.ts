@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-final-form';
 import type { Coordinate } from '../../../domain/geo/coordinate';
 import { useServices } from '../../../hooks/useServices';
@@ -11,14 +11,14 @@ export type AddressStatus = 'settled' | 'loading' | 'offline';
 
 export type Pin = ReturnType<typeof usePin>;
 
-/** The form's pin. `hasOwnName`: the initial name is the user's, so no geocoder result replaces it. */
-export function usePin(hasOwnName: boolean) {
+/** The form's pin. No geocoder result replaces a typed name, or the name of a saved place. */
+export function usePin(isSavedPlace: boolean) {
   const form = useForm<PlaceFormValues>();
   const { geocoder } = useServices();
   const lat = usePlaceField('lat').value;
   const lon = usePlaceField('lon').value;
   const [addressStatus, setAddressStatus] = useState<AddressStatus>('settled');
-  const isNameTyped = useRef(hasOwnName);
+  const isNameTypedRef = useRef(isSavedPlace);
   const coordinate = useMemo(
     () => (lat === null || lon === null ? null : { lat, lon }),
     [lat, lon],
@@ -30,7 +30,7 @@ export function usePin(hasOwnName: boolean) {
       form.change('lat', result.lat);
       form.change('lon', result.lon);
       form.change('address', result.address);
-      if (!isNameTyped.current) {
+      if (!isNameTypedRef.current) {
         form.change('name', result.name);
       }
     });
@@ -51,13 +51,21 @@ export function usePin(hasOwnName: boolean) {
     }
   }
 
+  // "Save as place" can hand over a pin whose address has not arrived yet.
+  const completeInitialPin = useEffectEvent(() => {
+    if (coordinate && !isSavedPlace && form.getState().values.address === null) {
+      void dropPin(coordinate);
+    }
+  });
+  useEffect(() => completeInitialPin(), []);
+
   return {
     coordinate,
     addressStatus,
     dropPin,
     pickSearchResult: (result: GeocoderResult) => setPin(result, 'settled'),
     typeName: (name: string) => {
-      isNameTyped.current = true;
+      isNameTypedRef.current = true;
       form.change('name', name);
     },
   };

@@ -13,7 +13,7 @@ import { formatNumber } from '../../../utils/formatText';
 import { findRadiusStepIndex, RADIUS_STEPS_M } from './radiusSteps';
 import { useSceneField } from './useSceneField';
 
-export function PlaceFields() {
+export function PlaceFields({ hint = 'Add a place to match only near it' }: { hint?: string }) {
   const navigation = useStackNavigation();
   const placeId = useSceneField('placeId');
   const radiusM = useSceneField('radiusM');
@@ -51,8 +51,7 @@ export function PlaceFields() {
               label="Radius"
               value={findRadiusStepIndex(radiusM.value)}
               maximumValue={RADIUS_STEPS_M.length - 1}
-              accessibilityIncrements={RADIUS_STEPS_M.map(String)}
-              accessibilityUnits="metres"
+              valueText={`${radiusM.value} metres`}
               onChange={(stepIndex) => radiusM.setValue(RADIUS_STEPS_M[stepIndex] ?? radiusM.value)}
               style={styles.slider}
             />
@@ -63,7 +62,7 @@ export function PlaceFields() {
           <ListRow
             icon="map-marker-plus-outline"
             title={placeId.value === null ? 'Anywhere' : 'Deleted place'}
-            subtitle={placeId.error ?? 'Add a place to match only near it'}
+            subtitle={placeId.error ?? hint}
             subtitleColor={placeId.error ? 'dangerText' : 'textSecondary'}
             hasChevron
             onPress={openPicker}

@@ -19,7 +19,7 @@ export function RankFields() {
             label="Priority"
             value={priority.value}
             maximumValue={MAX_PRIORITY}
-
+            valueText={String(priority.value)}
             onChange={priority.setValue}
             style={styles.slider}
           />

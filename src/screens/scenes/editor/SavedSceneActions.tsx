@@ -1,8 +1,9 @@
+import { useForm } from 'react-final-form';
 import { StyleSheet } from 'react-native';
 import { DeleteRow } from '../../../components/DeleteRow';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import type { Scene } from '../../../domain/model/types';
+import type { Scene, SceneDraft } from '../../../domain/model/types';
 import { useDeleteAndExit } from '../../../hooks/useDeleteAndExit';
 import type { DiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useRecordLimit } from '../../../hooks/useRecordLimit';
@@ -17,12 +18,15 @@ interface SavedSceneActionsProps {
 
 export function SavedSceneActions({ scene, discardGuard }: SavedSceneActionsProps) {
   const navigation = useStackNavigation();
+  const form = useForm<SceneDraft>();
   const checkCapacity = useRecordLimit('scene');
   const deleteAndExit = useDeleteAndExit(discardGuard);
 
   function duplicateScene() {
     if (checkCapacity()) {
-      navigation.replace('SceneEditor', { template: getCopyTemplate(scene) });
+      // Unsaved edits go to the copy, and the original stays as it was saved.
+      discardGuard.allowExit();
+      navigation.replace('SceneEditor', { template: getCopyTemplate(form.getState().values) });
     }
   }
 

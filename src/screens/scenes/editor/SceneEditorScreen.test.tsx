@@ -7,8 +7,10 @@ import {
   buildScene,
 } from '../../../../dev/testing/builders';
 import {
+  advanceTime,
   answerDialog,
   openTab,
+  performAccessibilityAction,
   pressButton,
   pressRole,
   renderApp,
@@ -133,7 +135,7 @@ describe('place', () => {
     [RADIUS_STEPS_M.length - 1, 5000],
   ])('slider step %d is a radius of %d m', async (stepIndex, expectedRadiusM) => {
     await openEditor({ placeId: place.id });
-    await sendEvent(screen.getByLabelText('Radius'), 'valueChange', stepIndex);
+    await sendEvent(screen.getByTestId('Radius slider'), 'valueChange', stepIndex);
     expect((await saveScene()).radiusM).toBe(expectedRadiusM);
   });
 
@@ -141,6 +143,12 @@ describe('place', () => {
     await openEditor({ placeId: place.id, radiusM: 333 });
     await typeText('Name', 'Renamed');
     expect((await saveScene()).radiusM).toBe(333);
+  });
+
+  test('the picker draws the scene’s radius', async () => {
+    await openEditor({ placeId: place.id, radiusM: 750 });
+    await pressButton('Home');
+    expect(screen.getByLabelText('Map for picking a place').props.marker.circleRadiusM).toBe(750);
   });
 
   test('Remove makes the scene match anywhere', async () => {
@@ -179,15 +187,31 @@ describe('Test now, on Tuesday at 08:42', () => {
   test('reports the distance when too far', async () => {
     await openEditor({ placeId: place.id });
     services.locationProvider.position = OFFICE_PLACE;
+    await advanceTime(180_000);
     await pressButton('Test now');
-    expect(screen.getByText(/2\.9.km from Home, needs 200.m/)).toBeOnTheScreen();
+    expect(screen.getByText(/2,935.m from Home, needs 200.m/)).toBeOnTheScreen();
   });
 
   test('evaluates the unsaved draft and names the scene that outranks it', async () => {
     await openEditor({ priority: 90 }, [buildScene({ name: 'Rival', commandId: command.id })]);
-    await sendEvent(screen.getByLabelText('Priority'), 'valueChange', 10);
+    await sendEvent(screen.getByTestId('Priority slider'), 'valueChange', 10);
     await pressButton('Test now');
     expect(screen.getByText('But “Rival” has a higher priority')).toBeOnTheScreen();
+  });
+
+  test('notes that a scene with a place could not be checked', async () => {
+    await openEditor({}, [buildScene({ commandId: command.id, placeId: place.id, priority: 90 })]);
+    services.locationProvider.permission = 'denied';
+    await advanceTime(180_000);
+    await pressButton('Test now');
+    expect(screen.getByText(/Tuesday .* location unavailable/)).toBeOnTheScreen();
+  });
+
+  test('reports equal bounds in place of a result', async () => {
+    await openEditor({ startMinute: 60, endMinute: 120 });
+    await sendEvent(screen.getByLabelText('End'), 'change', 60);
+    await pressButton('Test now');
+    expect(screen.getByText('Choose an end that differs from the start.')).toBeOnTheScreen();
   });
 
   test('an edit clears the result', async () => {
@@ -209,4 +233,24 @@ test('"Delete scene" removes it after confirmation', async () => {
   await pressButton('Delete scene');
   await answerDialog(services, true);
   expect(store.getState().configuration.scenes).toEqual([]);
+});
+
+test('VoiceOver adjusts the priority', async () => {
+  await openEditor();
+  await performAccessibilityAction(
+    screen.getByRole('adjustable', { name: 'Priority' }),
+    'increment',
+  );
+  expect((await saveScene()).priority).toBe(51);
+});
+
+test('Duplicate carries unsaved edits to the copy', async () => {
+  await openEditor();
+  await typeText('Name', 'Changed');
+  await pressButton('Duplicate');
+  await pressButton('Save');
+  expect(store.getState().configuration.scenes.map(({ name }) => name)).toEqual([
+    'Edited',
+    'Changed copy',
+  ]);
 });

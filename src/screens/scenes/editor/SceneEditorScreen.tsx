@@ -38,7 +38,7 @@ function DanglingNotice({ references }: { references: DanglingReference[] }) {
 }
 
 export function SceneEditorScreen({ route }: ScreenProps<'SceneEditor'>) {
-  const { sceneId, template, pickedValues } = route.params;
+  const { sceneId, template, placeHint, pickedValues } = route.params;
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const discardGuard = useDiscardGuard();
@@ -46,6 +46,7 @@ export function SceneEditorScreen({ route }: ScreenProps<'SceneEditor'>) {
   const scene = useAppSelector((state) => selectSceneById(state, sceneId));
   const commands = useAppSelector(selectCommands);
   const places = useAppSelector(selectPlaces);
+  const danglingReferences = (scene ?? template)?.danglingReferences;
 
   /** A record that only this unsaved draft refers to can be deleted while the editor is open. */
   function getReferenceErrors({ commandId, placeId }: SceneDraft) {
@@ -82,10 +83,10 @@ export function SceneEditorScreen({ route }: ScreenProps<'SceneEditor'>) {
         title={sceneId ? 'Edit scene' : 'New scene'}
         footer={<TestBar sceneId={sceneId} />}
       >
-        {scene?.danglingReferences && <DanglingNotice references={scene.danglingReferences} />}
+        {danglingReferences && <DanglingNotice references={danglingReferences} />}
         <TargetFields />
         <ScheduleFields />
-        <PlaceFields />
+        <PlaceFields hint={placeHint} />
         <RankFields />
         {scene && <SavedSceneActions scene={scene} discardGuard={discardGuard} />}
       </EditorLayout>

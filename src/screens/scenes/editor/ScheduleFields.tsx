@@ -94,7 +94,12 @@ export function ScheduleFields() {
         <WeekdayChips weekdays={weekdays.value} onChange={weekdays.setValue} />
         <ToggleRow title="Any time" value={timeWindow === null} onChange={setAnyTime} />
         {timeWindow && (
-          <FieldRow label="Between" labelColor="textPrimary" error={end.error}>
+          <FieldRow
+            label="Between"
+            spokenLabel="Between: the start, then the end"
+            labelColor="textPrimary"
+            error={end.error}
+          >
             <View style={styles.times}>
               <TimePicker
                 accessibilityLabel="Start"

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectCommandById } from '../../../store/configuration/selectors';
 import { getReadableTextColor } from '../../../utils/colors';
 
-export function toDayPercent(minuteCount: number): `${number}%` {
+export function formatDayPercent(minuteCount: number): `${number}%` {
   return `${(minuteCount / MINUTES_PER_DAY) * 100}%`;
 }
 

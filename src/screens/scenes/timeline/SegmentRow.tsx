@@ -6,9 +6,10 @@ import type { TimelineSegment } from '../../../domain/routing/buildDayTimeline';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
-import { selectCommandById, selectDefaultCommandId } from '../../../store/configuration/selectors';
+import { selectDefaultCommandId } from '../../../store/configuration/selectors';
 import { getWeekdayName } from '../../../utils/formatSchedule';
 import { capitalizeText, joinDetails } from '../../../utils/formatText';
+import { useSegmentCommand } from './useSegmentCommand';
 
 interface SegmentRowProps {
   segment: TimelineSegment;
@@ -22,9 +23,7 @@ export function SegmentRow({ segment, weekday }: SegmentRowProps) {
   const navigation = useStackNavigation();
   const { formatMinuteRange } = useTimeFormatter();
   const defaultCommandId = useAppSelector(selectDefaultCommandId);
-  const command = useAppSelector((state) =>
-    selectCommandById(state, scene?.commandId ?? defaultCommandId),
-  );
+  const command = useSegmentCommand(segment);
   const isAllDay = endMinute - startMinute === MINUTES_PER_DAY;
   const hours = isAllDay ? 'all day' : formatMinuteRange(startMinute, endMinute);
   const period =

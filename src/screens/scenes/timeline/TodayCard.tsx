@@ -6,25 +6,25 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
-import { selectScenes } from '../../../store/configuration/selectors';
-import { selectLatestPlace } from '../../../store/location/positionSelectors';
-import { selectLocalTime } from '../../../store/routing/previewSelectors';
+import { selectHasPlaceScene } from '../../../store/configuration/selectors';
+import { selectCurrentPlace } from '../../../store/location/positionSelectors';
+import { selectLocalTime, selectUsableFix } from '../../../store/routing/previewSelectors';
 import { selectTodayTimeline } from '../../../store/routing/timelineSelectors';
 import type { RootState } from '../../../store/types';
 import { HourLabels } from './HourLabels';
-import { SegmentFill, toDayPercent } from './SegmentFill';
+import { SegmentFill, formatDayPercent } from './SegmentFill';
 
 const MIN_GLYPH_MINUTE_COUNT = 90;
 
 function selectTitle(state: RootState): string {
-  const place = selectLatestPlace(state);
+  const place = selectCurrentPlace(state);
   if (place) {
     return `Today at ${place.name}`;
   }
-  const hasPlaceScene = selectScenes(state).some(
-    (scene) => scene.enabled && scene.placeId !== null,
-  );
-  return hasPlaceScene ? 'Today, away from your places' : 'Today';
+  if (!selectHasPlaceScene(state)) {
+    return 'Today';
+  }
+  return selectUsableFix(state) ? 'Today, away from your places' : 'Today, without place scenes';
 }
 
 export function TodayCard() {
@@ -63,7 +63,10 @@ export function TodayCard() {
               key={startMinute}
               style={[
                 styles.block,
-                { left: toDayPercent(startMinute), width: toDayPercent(endMinute - startMinute) },
+                {
+                  left: formatDayPercent(startMinute),
+                  width: formatDayPercent(endMinute - startMinute),
+                },
               ]}
             >
               <SegmentFill
@@ -72,7 +75,7 @@ export function TodayCard() {
               />
             </View>
           ))}
-          <View style={[styles.nowMarker, { left: toDayPercent(minuteOfDay) }]} />
+          <View style={[styles.nowMarker, { left: formatDayPercent(minuteOfDay) }]} />
         </View>
         <HourLabels style={styles.axis} />
       </Card>

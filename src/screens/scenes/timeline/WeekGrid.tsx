@@ -1,62 +1,15 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { MINUTES_PER_DAY } from '../../../domain/model/limits';
 import type { TimelineSegment } from '../../../domain/routing/buildDayTimeline';
 import type { LocalTime } from '../../../domain/routing/getLocalTime';
-import { useServices } from '../../../hooks/useServices';
 import { createThemedStyles } from '../../../hooks/useTheme';
-import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { getWeekdayName } from '../../../utils/formatSchedule';
 import { HourLabels } from './HourLabels';
-import { SegmentFill, toDayPercent } from './SegmentFill';
+import { formatDayPercent } from './SegmentFill';
+import { WeekBlock } from './WeekBlock';
 
-const MIN_GLYPH_HEIGHT = 17;
-const MIN_BLOCK_HEIGHT = 5;
-/** A shorter block is drawn over its neighbours and takes taps from just outside itself. */
-const SHORT_BLOCK_HEIGHT = 12;
 const DAY_LABEL_HEIGHT = 28;
-
-interface BlockProps {
-  segment: TimelineSegment;
-  weekday: number;
-  gridHeight: number;
-  isSelected: boolean;
-  onSelect: (time: LocalTime) => void;
-}
-
-function Block({ segment, weekday, gridHeight, isSelected, onSelect }: BlockProps) {
-  const { scene, startMinute, endMinute } = segment;
-  const styles = useStyles();
-  const { haptics } = useServices();
-  const { formatMinuteRange } = useTimeFormatter();
-  const height = ((endMinute - startMinute) / MINUTES_PER_DAY) * gridHeight;
-  const isShort = scene !== null && height < SHORT_BLOCK_HEIGHT;
-  const hasGlyph = height >= MIN_GLYPH_HEIGHT;
-  return (
-    <Pressable
-      role="button"
-      aria-label={`${getWeekdayName(weekday)} ${formatMinuteRange(startMinute, endMinute)}, ${scene?.name ?? 'no scene'}`}
-      aria-selected={isSelected}
-      hitSlop={isShort ? { top: 8, bottom: 8 } : 0}
-      onPress={() => {
-        haptics.play('selection');
-        onSelect({ weekday, minuteOfDay: startMinute });
-      }}
-      style={[
-        styles.block,
-        {
-          top: toDayPercent(startMinute),
-          height: scene ? Math.max(height, MIN_BLOCK_HEIGHT) : height,
-        },
-        (isShort || isSelected) && { zIndex: isShort ? 2 : 1 },
-      ]}
-    >
-      {scene && <SegmentFill scene={scene} hasGlyph={hasGlyph} />}
-      {isSelected && <View style={[styles.selection, { borderRadius: hasGlyph ? 9 : 4 }]} />}
-    </Pressable>
-  );
-}
 
 interface WeekGridProps {
   /** The segments of Monday to Sunday. */
@@ -99,10 +52,12 @@ export function WeekGrid({
               {getWeekdayName(weekday, 2)}
             </AppText>
             <View style={[styles.track, { height }]}>
-              {timelineSegments.map((segment) => (
-                <Block
+              {timelineSegments.map((segment, index) => (
+                <WeekBlock
                   key={segment.startMinute}
                   segment={segment}
+                  previousSegment={timelineSegments[index - 1]}
+                  nextSegment={timelineSegments[index + 1]}
                   weekday={weekday}
                   gridHeight={height}
                   isSelected={segment === selectedSegment}
@@ -110,7 +65,7 @@ export function WeekGrid({
                 />
               ))}
               {isToday && (
-                <View style={[styles.nowMarker, { top: toDayPercent(now.minuteOfDay) }]} />
+                <View style={[styles.nowMarker, { top: formatDayPercent(now.minuteOfDay) }]} />
               )}
             </View>
           </View>
@@ -126,16 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
   day: { flex: 1, justifyContent: 'space-between' },
   dayLabel: { minHeight: DAY_LABEL_HEIGHT, paddingTop: 2 },
   track: { borderRadius: 8, backgroundColor: colors.surfaceRaised },
-  block: { position: 'absolute', left: 0, right: 0, paddingBottom: 1 },
-  selection: {
-    position: 'absolute',
-    top: -2,
-    right: -2,
-    bottom: -1,
-    left: -2,
-    borderWidth: 2,
-    borderColor: colors.textPrimary,
-  },
   nowMarker: {
     position: 'absolute',
     left: -3,

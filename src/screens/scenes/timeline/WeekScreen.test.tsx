@@ -28,17 +28,17 @@ test('starts on the current block at the current place', () => {
 });
 
 test('tapping a 15-minute block names its scene', async () => {
-  await pressButton('Thursday 10:00–10:15, Stand-up');
+  await pressButton('Thursday 10:00–10:15, Stand-up, opens Calendar');
   expect(screen.getByTestId('selected-segment')).toHaveTextContent(/Stand-up.*opens Calendar/);
 });
 
 test('tapping a gap names the default', async () => {
-  await pressButton('Saturday 02:00–22:00, no scene');
+  await pressButton('Saturday 02:00–22:00, no scene, opens Mail');
   expect(screen.getByTestId('selected-segment')).toHaveTextContent(/Your default.*opens Mail/);
 });
 
 test('the selected day lists its overlapping scenes in time order', async () => {
-  await pressButton('Thursday 10:00–10:15, Stand-up');
+  await pressButton('Thursday 10:00–10:15, Stand-up, opens Calendar');
   expect(screen.getByTestId('day-segments')).toHaveTextContent(
     /Office day09:30–10:00.*Stand-up10:00–10:15.*Office day10:15–18:00/,
   );
@@ -46,7 +46,9 @@ test('the selected day lists its overlapping scenes in time order', async () => 
 
 test('another place shows its own scenes', async () => {
   await pressRole('radio', 'Gym');
-  expect(screen.getByRole('button', { name: 'Monday 18:00–21:00, Workout' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Monday 18:00–21:00, Workout, opens Spotify' }),
+  ).toBeOnTheScreen();
 });
 
 test('"Elsewhere" shows no scene with a place', async () => {
