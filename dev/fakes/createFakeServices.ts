@@ -41,6 +41,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     clipboard: new FakeClipboard(),
     haptics: new FakeHaptics(),
     createId: createFakeId,
+    getDeviceId: () => 'fake-device',
     ...overrides,
   };
 }

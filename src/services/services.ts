@@ -24,4 +24,6 @@ export interface Services {
   haptics: Haptics;
   /** Returns a lower-case version 4 UUID. */
   createId: () => string;
+  /** Differs between iPhones, also when iOS has copied the app's storage from one to the other. */
+  getDeviceId: () => string;
 }

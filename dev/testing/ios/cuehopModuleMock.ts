@@ -6,6 +6,7 @@ let pendingLink = null;
 /** Mirrors ios/Cuehop/CuehopModule.mm. */
 export const cuehopModule = registerNativeModule('NativeCuehop', {
   getUtcOffsetMinutes: jest.fn(),
+  getVendorId: jest.fn(),
   isLocationServicesEnabled: jest.fn(),
   searchPlacemarks: jest.fn(),
   reverseGeocode: jest.fn(),

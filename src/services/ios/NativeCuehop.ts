@@ -17,6 +17,9 @@ export interface Placemark {
 export interface Spec extends TurboModule {
   getUtcOffsetMinutes(epochMs: number): number;
 
+  /** `identifierForVendor`, or an empty string before the first unlock after a restart. */
+  getVendorId(): string;
+
   /** Returns and clears the link of the App Intent or quick action. It expires after 10 s. */
   consumePendingLink(): string | null;
   readonly onPendingLink: CodegenTypes.EventEmitter<void>;

@@ -8,6 +8,7 @@ import { fileTransfer } from './fileTransfer';
 import { geocoder } from './geocoder';
 import { linkSource, urlOpener } from './linking';
 import { locationProvider } from './locationProvider';
+import { NativeCuehop } from './NativeCuehop';
 import { storage } from './storage';
 
 export const services: Services = {
@@ -24,4 +25,5 @@ export const services: Services = {
   clipboard,
   haptics,
   createId,
+  getDeviceId: () => NativeCuehop.getVendorId(),
 };

@@ -1,9 +1,9 @@
 import type { Configuration } from '../../domain/model/types';
 import { cloudSettingsChanged, uploadFailureChanged } from '../cloudBackup/cloudBackupSlice';
 import {
-  CLOUD_SETTINGS_KEY,
   DEFAULT_CLOUD_SETTINGS,
   loadCloudSettings,
+  serializeCloudSettings,
 } from '../cloudBackup/settingsThunks';
 import { replaceConfiguration } from '../persistence/storageThunks';
 import type { AppThunk } from '../types';
@@ -15,11 +15,11 @@ import { UNDO_SNAPSHOT_KEY, undoSnapshotChanged } from './backupSlice';
  * only intact copies, and under a new id no later backup prunes them.
  */
 export function replaceUnreadableData(configuration: Configuration): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { getDeviceId }) => {
     const isAutomatic = (await dispatch(loadCloudSettings()))?.isAutomatic ?? false;
     const cloudSettings = { ...DEFAULT_CLOUD_SETTINGS, isAutomatic };
     const extraEntries = {
-      [CLOUD_SETTINGS_KEY]: JSON.stringify(cloudSettings),
+      ...serializeCloudSettings(cloudSettings, getDeviceId()),
       [UNDO_SNAPSHOT_KEY]: 'null',
     };
     await dispatch(replaceConfiguration(() => ({ configuration, extraEntries })));

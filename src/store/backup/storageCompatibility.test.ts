@@ -35,5 +35,7 @@ test('opens the undo snapshot of storage version 1', async () => {
 test('opens the iCloud settings of storage version 1', async () => {
   const store = await startOnFixture();
 
-  expect(await store.dispatch(loadCloudSettings())).toEqual(JSON.parse(entries.cloudSettings));
+  const expectedSettings = { ...JSON.parse(entries.cloudSettings), deviceId: undefined };
+
+  expect(await store.dispatch(loadCloudSettings())).toEqual(expectedSettings);
 });

@@ -165,6 +165,19 @@ describe('pruning', () => {
     expect(cloud.calls.filter(({ operation }) => operation === 'deleteFile')).toHaveLength(1);
   });
 
+  test('lets no iPhone with a copy of this storage remove these backups', async () => {
+    await backUpRepeatedly(3);
+    const expectedEntries = [...cloud.container.files];
+    const { storage, clock } = services;
+    const cloudBackup = new FakeCloudBackup(cloud.container);
+    services = createFakeServices({ storage, clock, cloudBackup, getDeviceId: () => 'new-device' });
+    store = await startTestApp(services);
+
+    await backUpRepeatedly(12);
+
+    expect([...cloud.container.files]).toEqual(expect.arrayContaining(expectedEntries));
+  });
+
   test('lets no fresh installation remove or replace another installation’s backups', async () => {
     await backUpRepeatedly(3);
     const expectedEntries = [...cloud.container.files];

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
+import type { KeyValueStorage } from '../../services/storage';
 import { readDocument } from '../backup/readDocument';
 import type { AppThunk } from '../types';
 import { cloudSettingsChanged, selectCloudSettings, type CloudSettings } from './cloudBackupSlice';
 
-export const CLOUD_SETTINGS_KEY = 'cloudSettings';
+const CLOUD_SETTINGS_KEY = 'cloudSettings';
 
 export const DEFAULT_CLOUD_SETTINGS: CloudSettings = {
   installationId: null,
@@ -13,6 +14,7 @@ export const DEFAULT_CLOUD_SETTINGS: CloudSettings = {
 };
 
 const cloudSettingsSchema = v.object({
+  deviceId: v.string(),
   installationId: v.nullable(v.string()),
   isAutomatic: v.boolean(),
   latestBackup: v.nullable(
@@ -27,21 +29,34 @@ const cloudSettingsSchema = v.object({
   verifiedAt: v.nullable(v.string()),
 });
 
+export function serializeCloudSettings(settings: CloudSettings, deviceId: string) {
+  return { [CLOUD_SETTINGS_KEY]: JSON.stringify({ ...settings, deviceId }) };
+}
+
+/** Storage that iOS copied from another iPhone starts a new installation, so that it prunes none of that iPhone's backups. */
+async function readCloudSettings(
+  storage: KeyValueStorage,
+  currentDeviceId: string,
+): Promise<CloudSettings> {
+  const document = await readDocument(storage, CLOUD_SETTINGS_KEY, cloudSettingsSchema);
+  if (document === null) {
+    return DEFAULT_CLOUD_SETTINGS;
+  }
+  const { deviceId, ...settings } = document;
+  return deviceId === currentDeviceId
+    ? settings
+    : { ...DEFAULT_CLOUD_SETTINGS, isAutomatic: settings.isAutomatic };
+}
+
 /** Reads the settings once. Resolves null if the read fails, and the next call reads again. */
 export function loadCloudSettings(): AppThunk<Promise<CloudSettings | null>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState, { persistence, getDeviceId }) => {
     if (!selectCloudSettings(getState())) {
       await persistence
         .enqueue(async ({ storage }) => {
-          const storedSettings = await readDocument(
-            storage,
-            CLOUD_SETTINGS_KEY,
-            cloudSettingsSchema,
-          );
+          const storedSettings = await readCloudSettings(storage, getDeviceId());
           // A concurrent call may have loaded and changed the settings during the read.
-          const settings =
-            selectCloudSettings(getState()) ?? storedSettings ?? DEFAULT_CLOUD_SETTINGS;
-          dispatch(cloudSettingsChanged(settings));
+          dispatch(cloudSettingsChanged(selectCloudSettings(getState()) ?? storedSettings));
         })
         .catch(() => undefined);
     }
@@ -51,14 +66,14 @@ export function loadCloudSettings(): AppThunk<Promise<CloudSettings | null>> {
 
 /** Changes the loaded settings synchronously, then writes them. Resolves whether it wrote them. */
 export function saveCloudSettings(changes: Partial<CloudSettings>): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState, { persistence, getDeviceId }) => {
     const settings = selectCloudSettings(getState());
     if (!settings) {
       return false;
     }
     const nextSettings = { ...settings, ...changes };
     dispatch(cloudSettingsChanged(nextSettings));
-    const entries = { [CLOUD_SETTINGS_KEY]: JSON.stringify(nextSettings) };
+    const entries = serializeCloudSettings(nextSettings, getDeviceId());
     return persistence
       .enqueue(({ storage }) => storage.setMany(entries))
       .then(
