@@ -46,7 +46,7 @@ export function sendEvent(element, eventName, ...eventArguments) {
 }
 
 /** Finds a control by its label or its text. An exact label wins over text inside another control. */
-export function getControl(role, name) {
+function getControl(role, name) {
   const controls = screen.getAllByRole(role, { name });
   const labelledControls = controls.filter(({ props }) => props.accessibilityLabel === name);
   return labelledControls.length === 1 ? labelledControls[0] : screen.getByRole(role, { name });

@@ -3,8 +3,6 @@ import { startApp } from '../../src/store/startApp';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { FakeStorage } from '../fakes/fakeStorage';
 
-export { getCommuterConfiguration } from './getCommuterConfiguration';
-
 /** Fake services whose storage holds `configuration`. Omit it for a fresh install. */
 export function createTestServices(configuration, overrides = {}) {
   const storage = new FakeStorage(configuration && serializeConfiguration(configuration));

@@ -18,15 +18,15 @@ const nativePackageNames = Object.keys(dependencies).filter(
   (packageName) => packageName !== 'react-native' && hasPodspec(packageName),
 );
 
-it('finds the Xcode project', () => {
+test('finds the Xcode project', () => {
   expect(config.project.ios.xcodeProject.name).toMatch(/^Cuehop\.xc/);
 });
 
-it.each(nativePackageNames)('links %s', (packageName) => {
+test.each(nativePackageNames)('links %s', (packageName) => {
   expect(existsSync(config.dependencies[packageName].platforms.ios.podspecPath)).toBe(true);
 });
 
-it('compiles the permission handlers that the location provider calls', () => {
+test('compiles the permission handlers that the location provider calls', () => {
   expect(readProjectFile('ios/Podfile')).toContain(
     "setup_permissions(['LocationAccuracy', 'LocationWhenInUse'])",
   );

@@ -13,11 +13,11 @@ function extractMethod(source, label) {
 }
 
 describe('the pending link', () => {
-  it('is the route link', () => {
+  test('is the route link', () => {
     expect(pendingLink).toContain(`"url": "${ROUTE_LINK}"`);
   });
 
-  it('is read by the TurboModule under the names that Swift writes', () => {
+  test('is read by the TurboModule under the names that Swift writes', () => {
     const turboModule = readProjectFile('ios/Cuehop/CuehopModule.mm');
     const names = pendingLink.match(/"[^"\n]+"/g).filter((name) => name !== `"${ROUTE_LINK}"`);
 
@@ -27,16 +27,16 @@ describe('the pending link', () => {
 });
 
 describe('the App Intent', () => {
-  it('opens the app and stores the link', () => {
+  test('opens the app and stores the link', () => {
     expect(goIntent).toMatch(/openAppWhenRun: Bool = true/);
     expect(extractMethod(goIntent, 'perform()')).toContain(STORE_CALL);
   });
 
-  it('is published as an App Shortcut', () => {
+  test('is published as an App Shortcut', () => {
     expect(goIntent).toMatch(/AppShortcutsProvider.+intent: GoIntent\(\)/s);
   });
 
-  it('names the app in every phrase', () => {
+  test('names the app in every phrase', () => {
     const phrases = goIntent.match(/phrases: \[(.+?)\]/s)[1].match(/"[^"]+"/g);
 
     expect(phrases.filter((phrase) => !phrase.includes('\\(.applicationName)'))).toEqual([]);
@@ -44,13 +44,13 @@ describe('the App Intent', () => {
 });
 
 describe('the quick action', () => {
-  it('is the only one, as SceneDelegate assumes', () => {
+  test('is the only one, as SceneDelegate assumes', () => {
     expect(readPlist('Info.plist').UIApplicationShortcutItems).toMatchObject([
       { UIApplicationShortcutItemTitle: 'Go' },
     ]);
   });
 
-  it.each([
+  test.each([
     ['cold', 'willConnectTo'],
     ['warm', 'performActionFor'],
   ])('stores the link on a %s start', (_start, label) => {
@@ -59,14 +59,14 @@ describe('the quick action', () => {
 });
 
 describe('a deep link', () => {
-  it('reaches the launch options on a cold start', () => {
+  test('reaches the launch options on a cold start', () => {
     expect(sceneDelegate).toContain('launchUrl: connectionOptions.urlContexts.first?.url');
     expect(readProjectFile('ios/Cuehop/AppDelegate.swift')).toContain(
       'launchOptions[.url] = launchUrl',
     );
   });
 
-  it('reaches Linking on a warm start', () => {
+  test('reaches Linking on a warm start', () => {
     expect(extractMethod(sceneDelegate, 'openURLContexts urlContexts')).toContain(
       'RCTLinkingManager.application(',
     );

@@ -10,26 +10,26 @@ const ICON_FONT_DIRECTORY = 'node_modules/@react-native-vector-icons/material-de
 const info = readPlist('Info.plist');
 
 describe('Info.plist', () => {
-  it("registers the app's URL scheme", () => {
+  test("registers the app's URL scheme", () => {
     expect(info.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toEqual([APP_SCHEME]);
   });
 
-  it("declares the app's list of query schemes", () => {
+  test("declares the app's list of query schemes", () => {
     expect(info.LSApplicationQueriesSchemes).toEqual(DECLARED_SCHEMES);
   });
 
-  it('declares no more query schemes than iOS 27 reads', () => {
+  test('declares no more query schemes than iOS 27 reads', () => {
     expect(info.LSApplicationQueriesSchemes.length).toBeLessThanOrEqual(25);
   });
 
-  it('registers every theme font and the icon font', () => {
+  test('registers every theme font and the icon font', () => {
     expect(info.UIAppFonts).toEqual([
       ...Object.values(FONTS).map((fontName) => `${fontName}.ttf`),
       ...readdirSync(join(ROOT_DIRECTORY, ICON_FONT_DIRECTORY)),
     ]);
   });
 
-  it.each([
+  test.each([
     'NSLocationWhenInUseUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSPhotoLibraryUsageDescription',
@@ -37,19 +37,19 @@ describe('Info.plist', () => {
     expect(info[key]).toMatch(/^Cuehop .+\.$/);
   });
 
-  it('uses the scene life cycle', () => {
+  test('uses the scene life cycle', () => {
     expect(
       info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication,
     ).toMatchObject([{ UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' }]);
   });
 
-  it('leaves the theme and the status bar to the system', () => {
+  test('leaves the theme and the status bar to the system', () => {
     expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
     expect(info.UIUserInterfaceStyle).toBeUndefined();
   });
 });
 
-it('is entitled to iCloud Documents in a container named after the bundle id', () => {
+test('is entitled to iCloud Documents in a container named after the bundle id', () => {
   const containers = ['iCloud.$(PRODUCT_BUNDLE_IDENTIFIER)'];
 
   expect(readPlist('Cuehop.entitlements')).toEqual({
@@ -62,11 +62,11 @@ it('is entitled to iCloud Documents in a container named after the bundle id', (
 describe('the privacy manifest', () => {
   const manifest = readPlist('PrivacyInfo.xcprivacy');
 
-  it('declares no tracking and no collected data', () => {
+  test('declares no tracking and no collected data', () => {
     expect(manifest).toMatchObject({ NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] });
   });
 
-  it.each(['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'])(
+  test.each(['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'])(
     'gives a reason for the %s APIs',
     (category) => {
       expect(manifest.NSPrivacyAccessedAPITypes).toContainEqual({
@@ -78,7 +78,7 @@ describe('the privacy manifest', () => {
 });
 
 describe('the asset catalog', () => {
-  it("gives the launch screen each theme's background", () => {
+  test("gives the launch screen each theme's background", () => {
     const { colors } = JSON.parse(
       readProjectFile(`${ASSET_CATALOG}/${info.UILaunchScreen.UIColorName}.colorset/Contents.json`),
     );
@@ -95,7 +95,7 @@ describe('the asset catalog', () => {
     });
   });
 
-  it('has a 1024 px icon without alpha, as the App Store requires', () => {
+  test('has a 1024 px icon without alpha, as the App Store requires', () => {
     const iconSet = `${ASSET_CATALOG}/AppIcon.appiconset`;
     const [{ filename }] = JSON.parse(readProjectFile(`${iconSet}/Contents.json`)).images;
     const png = readFileSync(join(ROOT_DIRECTORY, iconSet, filename));

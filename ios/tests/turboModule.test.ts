@@ -34,7 +34,7 @@ afterAll(() => {
   rmSync(outputDirectory, { recursive: true });
 });
 
-it('implements every method of the generated protocol with the same signature', () => {
+test('implements every method of the generated protocol with the same signature', () => {
   const [protocol] = readGeneratedFile('CuehopSpec.h').match(/@protocol NativeCuehopSpec.+?@end/s);
 
   expect(extractSignatures(implementation)).toEqual(
@@ -42,7 +42,7 @@ it('implements every method of the generated protocol with the same signature', 
   );
 });
 
-it('emits every event that codegen declares', () => {
+test('emits every event that codegen declares', () => {
   const eventPattern = /\bemitOn\w+/g;
 
   expect(implementation.match(eventPattern)).toEqual(
@@ -50,7 +50,7 @@ it('emits every event that codegen declares', () => {
   );
 });
 
-it('is registered under the name that JavaScript requests', () => {
+test('is registered under the name that JavaScript requests', () => {
   const [, className] = implementation.match(/^@implementation (\w+)/m);
   const [, moduleName] = readProjectFile('src/services/ios/NativeCuehop.ts').match(
     /getEnforcing<Spec>\('(\w+)'\)/,

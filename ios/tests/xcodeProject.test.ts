@@ -21,13 +21,13 @@ function listFileNames(directory, pattern) {
   return readdirSync(join(ROOT_DIRECTORY, directory)).filter((name) => pattern.test(name));
 }
 
-it('compiles every source file', () => {
+test('compiles every source file', () => {
   expect(getPhaseFileNames('PBXSourcesBuildPhase')).toEqual(
     listFileNames('ios/Cuehop', /\.(swift|mm?)$/).sort(),
   );
 });
 
-it('bundles every font, the font licence, the asset catalog and the privacy manifest', () => {
+test('bundles every font, the font licence, the asset catalog and the privacy manifest', () => {
   expect(getPhaseFileNames('PBXResourcesBuildPhase')).toEqual(
     [
       ...listFileNames('assets/fonts', /\.(ttf|txt)$/),
@@ -37,13 +37,13 @@ it('bundles every font, the font licence, the asset catalog and the privacy mani
   );
 });
 
-it('links the frameworks of the TurboModule, since Objective-C++ does not autolink', () => {
+test('links the frameworks of the TurboModule, since Objective-C++ does not autolink', () => {
   expect(getPhaseFileNames('PBXFrameworksBuildPhase')).toEqual(
     expect.arrayContaining(['CoreLocation.framework', 'MapKit.framework']),
   );
 });
 
-it('references only files that exist, apart from those of CocoaPods', () => {
+test('references only files that exist, apart from those of CocoaPods', () => {
   const missingPaths = Object.values(objects)
     .filter(({ isa, sourceTree }) => isa === 'PBXFileReference' && sourceTree === '<group>')
     .map(({ path }) => path)
@@ -53,40 +53,40 @@ it('references only files that exist, apart from those of CocoaPods', () => {
   expect(missingPaths).toEqual([]);
 });
 
-it('defines every object id that it uses', () => {
+test('defines every object id that it uses', () => {
   expect(projectText.match(/\b[\dA-F]{24}\b/g).filter((id) => !(id in objects))).toEqual([]);
 });
 
-it('builds the app target in the shared scheme', () => {
+test('builds the app target in the shared scheme', () => {
   const scheme = readProjectFile('ios/Cuehop.xcodeproj/xcshareddata/xcschemes/Cuehop.xcscheme');
 
   expect(new Set(scheme.match(/\b[\dA-F]{24}\b/g))).toEqual(new Set([targetId]));
 });
 
-it('starts the component that index.ts registers', () => {
+test('starts the component that index.ts registers', () => {
   expect(readProjectFile('ios/Cuehop/AppDelegate.swift')).toContain(`withModuleName: "${appName}"`);
 });
 
-it('bundles index.ts in a release build', () => {
+test('bundles index.ts in a release build', () => {
   expect(readProjectFile('ios/.xcode.env')).toMatch(/^export ENTRY_FILE=index\.ts$/m);
 });
 
 describe.each(configurations)('the $name configuration', ({ buildSettings }) => {
-  it('has the version that the app shows', () => {
+  test('has the version that the app shows', () => {
     expect(buildSettings.MARKETING_VERSION).toBe(APP_VERSION);
   });
 
-  it('targets iPhone only', () => {
+  test('targets iPhone only', () => {
     expect(String(buildSettings.TARGETED_DEVICE_FAMILY)).toBe('1');
   });
 
-  it("has the Podfile's deployment target", () => {
+  test("has the Podfile's deployment target", () => {
     const [, podTarget] = readProjectFile('ios/Podfile').match(/^deployment_target = '(.+)'$/m);
 
     expect(Number(buildSettings.IPHONEOS_DEPLOYMENT_TARGET)).toBe(Number(podTarget));
   });
 
-  it('uses Info.plist and the entitlements', () => {
+  test('uses Info.plist and the entitlements', () => {
     expect(buildSettings).toMatchObject({
       INFOPLIST_FILE: 'Cuehop/Info.plist',
       CODE_SIGN_ENTITLEMENTS: 'Cuehop/Cuehop.entitlements',

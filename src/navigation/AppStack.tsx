@@ -1,3 +1,7 @@
+import { CloudRestoreScreen } from '../screens/backup/CloudRestoreScreen';
+import { ImportChangesScreen } from '../screens/backup/ImportChangesScreen';
+import { ImportReviewSheet } from '../screens/backup/ImportReviewSheet';
+import { RestoreOptionsSheet } from '../screens/backup/RestoreOptionsSheet';
 import { AppCatalogScreen } from '../screens/commands/catalog/AppCatalogScreen';
 import { CommandPickerScreen } from '../screens/commands/CommandPickerScreen';
 import { CommandsScreen } from '../screens/commands/CommandsScreen';
@@ -17,7 +21,6 @@ import { WeekScreen } from '../screens/scenes/timeline/WeekScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShortcutsScreen } from '../screens/shortcuts/ShortcutsScreen';
 import type { StackParamList } from '../types/navigation';
-import { backupScreens } from './backupScreens';
 import { EDGE_SWIPE_OPTIONS, MODAL_OPTIONS, SHEET_OPTIONS, Stack } from './stack';
 
 /** `getComponent` defers each screen's module until the screen is first shown. */
@@ -32,6 +35,7 @@ export function AppStack({ initialRouteName }: { initialRouteName: keyof StackPa
       <Stack.Screen name="Places" getComponent={() => PlacesScreen} />
       <Stack.Screen name="Shortcuts" getComponent={() => ShortcutsScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="CloudRestore" getComponent={() => CloudRestoreScreen} />
       <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />
       <Stack.Screen
         name="RouteResult"
@@ -45,14 +49,16 @@ export function AppStack({ initialRouteName }: { initialRouteName: keyof StackPa
       <Stack.Group screenOptions={SHEET_OPTIONS}>
         <Stack.Screen name="RouteExplanation" getComponent={() => RouteExplanationSheet} />
         <Stack.Screen name="LastRoute" getComponent={() => LastRouteSheet} />
+        <Stack.Screen name="RestoreOptions" getComponent={() => RestoreOptionsSheet} />
+        <Stack.Screen name="ImportReview" getComponent={() => ImportReviewSheet} />
         <Stack.Screen name="CommandActions" getComponent={() => CommandActionsSheet} />
       </Stack.Group>
       <Stack.Group screenOptions={MODAL_OPTIONS}>
         <Stack.Screen name="AppCatalog" getComponent={() => AppCatalogScreen} />
         <Stack.Screen name="CommandPicker" getComponent={() => CommandPickerScreen} />
+        <Stack.Screen name="ImportChanges" getComponent={() => ImportChangesScreen} />
         <Stack.Screen name="Map" getComponent={() => MapScreen} />
       </Stack.Group>
-      {backupScreens}
     </Stack.Navigator>
   );
 }

@@ -1,12 +1,8 @@
 import fc from 'fast-check';
 import { PROPERTY_OPTIONS } from '../../dev/testing/arbitraries';
 import { startStep, stepsArbitrary } from '../../dev/testing/randomOperations';
-import {
-  advanceTimers,
-  createTestServices,
-  getCommuterConfiguration,
-  startTestApp,
-} from '../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../dev/testing/getCommuterConfiguration';
+import { advanceTimers, createTestServices, startTestApp } from '../../dev/testing/startTestApp';
 import { parseBackup } from '../domain/backup/parseBackup';
 import { serializeBackup } from '../domain/backup/serializeBackup';
 import { deserializeConfiguration } from './persistence/documents';

@@ -6,9 +6,11 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { CommandTemplate } from '../constants/appCatalog';
+import type { ConfigurationChanges } from '../domain/backup/diffConfigurations';
+import type { ImportWarning } from '../domain/backup/importWarning';
 import type { PlaceDraft, Scene, SceneDraft } from '../domain/model/types';
+import type { PendingImport } from '../store/backup/importThunks';
 import type { RouteFailure } from '../store/routing/routingSlice';
-import type { BackupRoutes } from './backupRoutes';
 
 export type TabName = 'HomeTab' | 'ScenesTab' | 'CommandsTab' | 'SettingsTab';
 export type TabParamList = Record<TabName, NavigatorScreenParams<StackParamList> | undefined>;
@@ -17,7 +19,7 @@ export type TabParamList = Record<TabName, NavigatorScreenParams<StackParamList>
 export type CommandAssignment = 'default' | 'scene';
 
 /** Every tab's stack has every screen, so an editor opens over the tab that asked for it. */
-export type StackParamList = BackupRoutes & {
+export type StackParamList = {
   Home: undefined;
   CommandActions: { commandId: string };
   RouteExplanation: undefined;
@@ -56,6 +58,12 @@ export type StackParamList = BackupRoutes & {
     /** Set when the open scene editor asked for a place. */
     scene?: Pick<SceneDraft, 'placeId' | 'radiusM'>;
   };
+
+  /** Offers iCloud and a file as the source of a restore. */
+  RestoreOptions: undefined;
+  CloudRestore: undefined;
+  ImportReview: PendingImport;
+  ImportChanges: { changes: ConfigurationChanges; warnings: ImportWarning[] };
 };
 
 export type StackNavigation = CompositeNavigationProp<

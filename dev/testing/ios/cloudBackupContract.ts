@@ -16,15 +16,15 @@ export function describeCloudBackupContract(name, createHarness) {
     });
 
     describe('an empty container', () => {
-      it('is available', async () => {
+      test('is available', async () => {
         expect(await cloudBackup.isAvailable()).toBe(true);
       });
 
-      it('lists no files', async () => {
+      test('lists no files', async () => {
         expect(await cloudBackup.listFileNames()).toEqual([]);
       });
 
-      it.each(['getFileStatus', 'startDownload', 'readFile'])('rejects %s', async (method) => {
+      test.each(['getFileStatus', 'startDownload', 'readFile'])('rejects %s', async (method) => {
         await expect(cloudBackup[method](FILE_NAME)).rejects.toMatchObject({
           name: 'CloudBackupError',
           code: 'failed',
@@ -35,11 +35,11 @@ export function describeCloudBackupContract(name, createHarness) {
     describe('without an account', () => {
       beforeEach(() => harness.signOut());
 
-      it('is unavailable', async () => {
+      test('is unavailable', async () => {
         expect(await cloudBackup.isAvailable()).toBe(false);
       });
 
-      it.each([
+      test.each([
         'listFileNames',
         'getFileStatus',
         'startDownload',
@@ -57,15 +57,15 @@ export function describeCloudBackupContract(name, createHarness) {
     describe('a file created on this device', () => {
       beforeEach(() => cloudBackup.createFile(FILE_NAME, TEXT));
 
-      it('is listed', async () => {
+      test('is listed', async () => {
         expect(await cloudBackup.listFileNames()).toEqual([FILE_NAME]);
       });
 
-      it('is readable at once', async () => {
+      test('is readable at once', async () => {
         expect(await cloudBackup.readFile(FILE_NAME)).toBe(TEXT);
       });
 
-      it('waits to upload', async () => {
+      test('waits to upload', async () => {
         expect(await cloudBackup.getFileStatus(FILE_NAME)).toEqual({
           isDownloaded: true,
           hasDownloadFailed: false,
@@ -74,12 +74,12 @@ export function describeCloudBackupContract(name, createHarness) {
         });
       });
 
-      it('reports its completed upload', async () => {
+      test('reports its completed upload', async () => {
         harness.completeUploads();
         expect(await cloudBackup.getFileStatus(FILE_NAME)).toMatchObject({ isUploaded: true });
       });
 
-      it.each(['storageFull', 'failed'])('reports the upload error %s', async (uploadError) => {
+      test.each(['storageFull', 'failed'])('reports the upload error %s', async (uploadError) => {
         harness.failUploads(uploadError);
         expect(await cloudBackup.getFileStatus(FILE_NAME)).toMatchObject({
           isUploaded: false,
@@ -87,14 +87,14 @@ export function describeCloudBackupContract(name, createHarness) {
         });
       });
 
-      it('is not overwritten', async () => {
+      test('is not overwritten', async () => {
         await expect(cloudBackup.createFile(FILE_NAME, '{}')).rejects.toMatchObject({
           code: 'failed',
         });
         expect(await cloudBackup.readFile(FILE_NAME)).toBe(TEXT);
       });
 
-      it('is deleted without affecting another file', async () => {
+      test('is deleted without affecting another file', async () => {
         await cloudBackup.createFile('cuehop-backup-2.json', TEXT);
         await cloudBackup.deleteFile(FILE_NAME);
         expect(await cloudBackup.listFileNames()).toEqual(['cuehop-backup-2.json']);
@@ -104,11 +104,11 @@ export function describeCloudBackupContract(name, createHarness) {
     describe('a file uploaded by another device', () => {
       beforeEach(() => harness.addRemoteFile(FILE_NAME, TEXT));
 
-      it('is listed under its own name', async () => {
+      test('is listed under its own name', async () => {
         expect(await cloudBackup.listFileNames()).toEqual([FILE_NAME]);
       });
 
-      it('is uploaded but not downloaded', async () => {
+      test('is uploaded but not downloaded', async () => {
         expect(await cloudBackup.getFileStatus(FILE_NAME)).toEqual({
           isDownloaded: false,
           hasDownloadFailed: false,
@@ -117,19 +117,19 @@ export function describeCloudBackupContract(name, createHarness) {
         });
       });
 
-      it('is not downloaded yet when startDownload resolves', async () => {
+      test('is not downloaded yet when startDownload resolves', async () => {
         await cloudBackup.startDownload(FILE_NAME);
         expect(await cloudBackup.getFileStatus(FILE_NAME)).toMatchObject({ isDownloaded: false });
       });
 
-      it('is readable after its download', async () => {
+      test('is readable after its download', async () => {
         await cloudBackup.startDownload(FILE_NAME);
         await harness.completeDownloads();
         expect(await cloudBackup.getFileStatus(FILE_NAME)).toMatchObject({ isDownloaded: true });
         expect(await cloudBackup.readFile(FILE_NAME)).toBe(TEXT);
       });
 
-      it('reports a failed download', async () => {
+      test('reports a failed download', async () => {
         await cloudBackup.startDownload(FILE_NAME);
         await harness.failDownloads();
         expect(await cloudBackup.getFileStatus(FILE_NAME)).toMatchObject({
@@ -138,13 +138,13 @@ export function describeCloudBackupContract(name, createHarness) {
         });
       });
 
-      it('is not overwritten before its download', async () => {
+      test('is not overwritten before its download', async () => {
         await expect(cloudBackup.createFile(FILE_NAME, '{}')).rejects.toMatchObject({
           code: 'failed',
         });
       });
 
-      it('can be deleted before its download', async () => {
+      test('can be deleted before its download', async () => {
         await cloudBackup.deleteFile(FILE_NAME);
         expect(await cloudBackup.listFileNames()).toEqual([]);
       });

@@ -57,19 +57,19 @@ function assertProperty(...propertyArguments) {
   fc.assert(fc.property(...propertyArguments), PROPERTY_OPTIONS);
 }
 
-it('restores every record by export and replace', () => {
+test('restores every record by export and replace', () => {
   assertProperty(configurationArbitrary, configurationArbitrary, (source, local) => {
     expect(exportAndReplace(source, local)).toEqual(source);
   });
 });
 
-it('restores repaired scenes by export and replace', () => {
+test('restores repaired scenes by export and replace', () => {
   assertProperty(importArbitrary, ({ local }) => {
     expect(exportAndReplace(local, EMPTY_CONFIGURATION)).toEqual(local);
   });
 });
 
-it('restores every routing result by export and replace', () => {
+test('restores every routing result by export and replace', () => {
   assertProperty(
     configurationArbitrary,
     localTimeArbitrary,
@@ -84,7 +84,7 @@ it('restores every routing result by export and replace', () => {
   );
 });
 
-it('changes nothing by merging twice', () => {
+test('changes nothing by merging twice', () => {
   assertProperty(importArbitrary, ({ local, backup }) => {
     const firstPlan = planImport(local, backup, 'merge');
 
@@ -95,13 +95,13 @@ it('changes nothing by merging twice', () => {
   });
 });
 
-it('removes no record by merging', () => {
+test('removes no record by merging', () => {
   assertProperty(importArbitrary, ({ local, backup }) => {
     expect(planImport(local, backup, 'merge').changes.removed).toEqual([]);
   });
 });
 
-it('leaves no dangling id', () => {
+test('leaves no dangling id', () => {
   assertProperty(importArbitrary, modeArbitrary, ({ local, backup }, mode) => {
     const { commands, places, scenes, settings } = planImport(local, backup, mode).configuration;
 
@@ -117,7 +117,7 @@ it('leaves no dangling id', () => {
   });
 });
 
-it('leaves no enabled scene without a command', () => {
+test('leaves no enabled scene without a command', () => {
   assertProperty(importArbitrary, modeArbitrary, ({ local, backup }, mode) => {
     const { scenes } = planImport(local, backup, mode).configuration;
 
@@ -145,7 +145,7 @@ describe('parseBackup never throws', () => {
         text.slice(0, start) + insertion + text.slice(start + length),
     );
 
-  it.each([
+  test.each([
     ['arbitrary text', fc.string({ unit: 'binary' })],
     ['arbitrary JSON', fc.json()],
     ['a backup with one arbitrary value', replacedValueArbitrary],

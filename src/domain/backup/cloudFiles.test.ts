@@ -27,22 +27,22 @@ describe('file names', () => {
   const createdAt = '2027-01-12T08:42:07.123Z';
   const fileName = `cuehop-2027-01-12T08-42-07-123Z-${OWN_ID}.json`;
 
-  it('names a file with its UTC time and installation id', () => {
+  test('names a file with its UTC time and installation id', () => {
     expect(createCloudFileName(Date.parse(createdAt), OWN_ID)).toBe(fileName);
   });
 
-  it('reads the time and the installation id from a name', () => {
+  test('reads the time and the installation id from a name', () => {
     expect(parseCloudFileName(fileName)).toEqual({ fileName, createdAt, installationId: OWN_ID });
   });
 
-  it.each(['.DS_Store', 'notes.json', `${fileName}.tmp`, fileName.replace('-01-', '-13-')])(
+  test.each(['.DS_Store', 'notes.json', `${fileName}.tmp`, fileName.replace('-01-', '-13-')])(
     'ignores %s',
     (otherName) => {
       expect(parseCloudListing([otherName])).toEqual([]);
     },
   );
 
-  it('lists the backups of every installation, newest first', () => {
+  test('lists the backups of every installation, newest first', () => {
     const files = parseCloudListing([
       buildFileName(2),
       buildFileName(10, OTHER_ID),
@@ -58,24 +58,24 @@ describe('file names', () => {
 });
 
 describe('findExpiredFiles', () => {
-  it('retains 10 backups', () => {
+  test('retains 10 backups', () => {
     expect(findExpiredFileNames(buildFileNames(10), buildFileName(10))).toEqual([]);
   });
 
-  it('expires the oldest backups beyond 10', () => {
+  test('expires the oldest backups beyond 10', () => {
     expect(findExpiredFileNames(buildFileNames(12), buildFileName(12))).toEqual([
       buildFileName(2),
       buildFileName(1),
     ]);
   });
 
-  it('never expires another installation’s backup', () => {
+  test('never expires another installation’s backup', () => {
     const fileNames = [...buildFileNames(15, OTHER_ID), buildFileName(20)];
 
     expect(findExpiredFileNames(fileNames, buildFileName(20))).toEqual([]);
   });
 
-  it('retains the uploaded backup when its time is the earliest', () => {
+  test('retains the uploaded backup when its time is the earliest', () => {
     expect(findExpiredFileNames(buildFileNames(11), buildFileName(1))).toEqual([buildFileName(2)]);
   });
 });

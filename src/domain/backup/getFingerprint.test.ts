@@ -8,7 +8,7 @@ function getFingerprintWith(overrides) {
   return getFingerprint(buildConfiguration({ commands, scenes: [scene], ...overrides }));
 }
 
-it.each([
+test.each([
   ['an edited field', { scenes: [{ ...scene, weekdays: [1] }] }],
   ['a deleted record', { commands: [commands[0]] }],
   ['the default command', { settings: { defaultCommandId: commands[0].id } }],
@@ -17,7 +17,7 @@ it.each([
   expect(getFingerprintWith(overrides)).not.toBe(getFingerprintWith({}));
 });
 
-it.each([
+test.each([
   ['the order of records', { commands: commands.toReversed() }],
   ['the order of keys', { scenes: [Object.fromEntries(Object.entries(scene).reverse())] }],
   ['lastBackupAt', { settings: { lastBackupAt: scene.createdAt } }],

@@ -27,20 +27,20 @@ function escapeNonAscii(text) {
 }
 
 describe('a valid file', () => {
-  it('opens the version 1 fixture with every field intact', () => {
+  test('opens the version 1 fixture with every field intact', () => {
     const text = readFixture('version-1-backup.json');
 
     expect(parseBackup(text)).toEqual({ ok: true, backup: JSON.parse(text), warnings: [] });
   });
 
-  it.each(readdirSync(FIXTURE_DIRECTORY).filter((name) => name.startsWith('accept-')))(
+  test.each(readdirSync(FIXTURE_DIRECTORY).filter((name) => name.startsWith('accept-')))(
     'reads %s as the reference',
     (fileName) => {
       expect(parseBackup(readFixture(fileName)).backup).toEqual(reference);
     },
   );
 
-  it.each([
+  test.each([
     ['minified', JSON.stringify(reference)],
     ['indented with tabs', JSON.stringify(reference, null, '\t')],
     ['with CR line ends', referenceText.replaceAll('\n', '\r')],
@@ -51,19 +51,19 @@ describe('a valid file', () => {
     expect(parseBackup(text).backup).toEqual(reference);
   });
 
-  it('keeps non-Latin text', () => {
+  test('keeps non-Latin text', () => {
     const places = [buildPlace({ name: '公司', address: 'شارع النيل' })];
 
     expect(parseWith({ places }).backup.places).toEqual(places);
   });
 
-  it('keeps an id that names no record', () => {
+  test('keeps an id that names no record', () => {
     const { backup } = parseBackup(readFixture('repair-missing-place.json'));
 
     expect(backup.scenes).toEqual(reference.scenes);
   });
 
-  it('uses the default settings when settings is absent', () => {
+  test('uses the default settings when settings is absent', () => {
     expect(parseWith({ settings: undefined }).backup.settings).toEqual({
       defaultCommandId: null,
       showLocationCard: true,
@@ -72,14 +72,14 @@ describe('a valid file', () => {
     });
   });
 
-  it.each([['yesterday'], [7], [[]], [{}], [{ at: reference.exportedAt, reason: 'unknown' }]])(
+  test.each([['yesterday'], [7], [[]], [{}], [{ at: reference.exportedAt, reason: 'unknown' }]])(
     'drops the malformed lastRoute %j',
     (lastRoute) => {
       expect(parseWith({ settings: { lastRoute } }).backup.settings.lastRoute).toBeNull();
     },
   );
 
-  it('drops a malformed lastBackupAt', () => {
+  test('drops a malformed lastBackupAt', () => {
     const { backup } = parseWith({ settings: { lastBackupAt: 'never' } });
 
     expect(backup.settings.lastBackupAt).toBeNull();
@@ -90,14 +90,14 @@ describe('duplicate ids', () => {
   const older = buildCommand({ title: 'Older', updatedAt: '2027-01-05T09:00:00+08:00' });
   const newer = { ...older, title: 'Newer', updatedAt: '2027-01-05T02:00:00.000Z' };
 
-  it.each([
+  test.each([
     ['first', [newer, older]],
     ['last', [older, newer]],
   ])('keeps the newest record when it is %s', (_position, commands) => {
     expect(parseWith({ commands }).backup.commands).toEqual([newer]);
   });
 
-  it('warns once per id', () => {
+  test('warns once per id', () => {
     expect(parseWith({ commands: [older, newer, older] }).warnings).toEqual([
       { type: 'duplicateId', collection: 'commands', name: 'Newer' },
     ]);
@@ -105,7 +105,7 @@ describe('duplicate ids', () => {
 });
 
 describe('an invalid file', () => {
-  it.each([
+  test.each([
     ['an empty file', '', 'empty'],
     ['a BOM and white space', '\ufeff \r\n', 'empty'],
     ['plain text', 'Shopping list', 'notJson'],
@@ -125,7 +125,7 @@ describe('an invalid file', () => {
     expect(parseBackup(text).error.code).toBe(expectedCode);
   });
 
-  it('identifies truncation at every offset', () => {
+  test('identifies truncation at every offset', () => {
     const text = JSON.stringify({ ...reference, note: 'a "}" and a \\' }, null, 2);
 
     const codes = Array.from(
@@ -136,13 +136,13 @@ describe('an invalid file', () => {
     expect(new Set(codes)).toEqual(new Set(['truncated']));
   });
 
-  it('names a missing array', () => {
+  test('names a missing array', () => {
     expect(parseBackup(readFixture('reject-missing-scenes.json')).error.message).toBe(
       'This backup has a problem in “scenes”. This is required.',
     );
   });
 
-  it.each([
+  test.each([
     ['version', { version: '1' }],
     ['exportedAt', { exportedAt: '9/1/2027' }],
     ['places', { places: {} }],
@@ -151,13 +151,13 @@ describe('an invalid file', () => {
     expect(parseWith(overrides).error.message).toContain(`“${fieldPath}”`);
   });
 
-  it('names the record and the field of a script URL', () => {
+  test('names the record and the field of a script URL', () => {
     expect(parseBackup(readFixture('reject-script-url.json')).error.message).toBe(
       'Command 2 (“Mail”) has a problem in “url”. Links that start with javascript:, data: or file: can’t be opened.',
     );
   });
 
-  it.each([
+  test.each([
     ['Place 1 (“Home”) has a problem in “lat”', { places: [buildPlace({ lat: 91 })] }],
     ['Scene 1 (“Scene”) has a problem in “weekdays”', { scenes: [buildScene({ weekdays: [0] })] }],
     ['Scene 1 (“Scene”) has a problem in “endMinute”', { scenes: [buildScene({ endMinute: 5 })] }],
@@ -167,7 +167,7 @@ describe('an invalid file', () => {
     expect(parseWith(overrides).error.message).toContain(expectedText);
   });
 
-  it('names the collection that exceeds the record limit', () => {
+  test('names the collection that exceeds the record limit', () => {
     const places = Array.from({ length: MAX_RECORD_COUNT + 1 }, () => buildPlace());
 
     expect(parseWith({ places }).error.message).toBe(

@@ -28,7 +28,7 @@ function planReplace(local, backup) {
 }
 
 describe('merge', () => {
-  it('keeps local records and adds new ones', () => {
+  test('keeps local records and adds new ones', () => {
     const newCommand = buildCommand();
 
     const plan = planMerge({ commands: [command] }, { commands: [newCommand] });
@@ -36,7 +36,7 @@ describe('merge', () => {
     expect(plan.configuration.commands).toEqual([command, newCommand]);
   });
 
-  it('takes a newer record from the backup', () => {
+  test('takes a newer record from the backup', () => {
     const newer = { ...command, title: 'Inbox', updatedAt: LATER_TIMESTAMP };
 
     const plan = planMerge({ commands: [command] }, { commands: [newer] });
@@ -44,7 +44,7 @@ describe('merge', () => {
     expect(plan.configuration.commands).toEqual([newer]);
   });
 
-  it('keeps a newer local record', () => {
+  test('keeps a newer local record', () => {
     const newer = { ...command, title: 'Inbox', updatedAt: LATER_TIMESTAMP };
 
     const plan = planMerge({ commands: [newer] }, { commands: [command] });
@@ -52,13 +52,13 @@ describe('merge', () => {
     expect(plan.configuration.commands).toEqual([newer]);
   });
 
-  it('keeps the local record on equal timestamps', () => {
+  test('keeps the local record on equal timestamps', () => {
     const plan = planMerge({ commands: [command] }, { commands: [{ ...command, title: 'Inbox' }] });
 
     expect(plan.configuration.commands).toEqual([command]);
   });
 
-  it('compares a place without updatedAt by createdAt', () => {
+  test('compares a place without updatedAt by createdAt', () => {
     const renamed = { ...place, name: 'Flat', updatedAt: LATER_TIMESTAMP };
 
     expect(planMerge({ places: [place] }, { places: [renamed] }).configuration.places).toEqual([
@@ -66,13 +66,13 @@ describe('merge', () => {
     ]);
   });
 
-  it('resolves the backup’s dangling ids with local records', () => {
+  test('resolves the backup’s dangling ids with local records', () => {
     const plan = planMerge({ commands: [command], places: [place] }, { scenes: [scene] });
 
     expect(plan).toMatchObject({ configuration: { scenes: [scene] }, warnings: [] });
   });
 
-  it('replaces a repaired scene with its intact copy on equal timestamps', () => {
+  test('replaces a repaired scene with its intact copy on equal timestamps', () => {
     const plan = planMerge(
       { commands: [command], scenes: [repairedScene] },
       { places: [place], scenes: [scene] },
@@ -81,7 +81,7 @@ describe('merge', () => {
     expect(plan.configuration.scenes).toEqual([scene]);
   });
 
-  it('keeps the local settings', () => {
+  test('keeps the local settings', () => {
     const otherCommand = buildCommand();
     const settings = { defaultCommandId: command.id, showLocationCard: false };
 
@@ -93,13 +93,13 @@ describe('merge', () => {
     expect(plan.configuration.settings).toMatchObject(settings);
   });
 
-  it('adopts the backup’s default when there is none', () => {
+  test('adopts the backup’s default when there is none', () => {
     const plan = planMerge({ commands: [command] }, { settings: { defaultCommandId: command.id } });
 
     expect(plan.configuration.settings.defaultCommandId).toBe(command.id);
   });
 
-  it('changes nothing when a collection would exceed the record limit', () => {
+  test('changes nothing when a collection would exceed the record limit', () => {
     const places = Array.from({ length: MAX_RECORD_COUNT }, () => buildPlace());
 
     const plan = planMerge({ places }, { commands: [command], places: [place] });
@@ -110,13 +110,13 @@ describe('merge', () => {
 });
 
 describe('replace', () => {
-  it('removes the records that are only local', () => {
+  test('removes the records that are only local', () => {
     const plan = planReplace({ commands: [command] }, { places: [place] });
 
     expect(plan.configuration).toMatchObject({ commands: [], places: [place] });
   });
 
-  it('takes the portable settings, keeps lastBackupAt and clears lastRoute', () => {
+  test('takes the portable settings, keeps lastBackupAt and clears lastRoute', () => {
     const lastRoute = { sceneId: null, commandId: null, at: LATER_TIMESTAMP, reason: 'none' };
     const portableSettings = { defaultCommandId: command.id, showLocationCard: false };
 
@@ -134,7 +134,7 @@ describe('replace', () => {
 });
 
 describe('dangling ids', () => {
-  it('imports repair-missing-place.json with a warning and a disabled scene', () => {
+  test('imports repair-missing-place.json with a warning and a disabled scene', () => {
     const text = readFileSync(join(__dirname, 'fixtures/repair-missing-place.json'), 'utf8');
 
     const plan = planImport(EMPTY_CONFIGURATION, parseBackup(text).backup, 'replace');
@@ -145,13 +145,13 @@ describe('dangling ids', () => {
     });
   });
 
-  it('records both references of a scene that lost its command and its place', () => {
+  test('records both references of a scene that lost its command and its place', () => {
     expect(planReplace({}, { scenes: [scene] }).configuration.scenes).toEqual([
       { ...repairedScene, commandId: null, danglingReferences: ['command', 'place'] },
     ]);
   });
 
-  it('disables a scene whose commandId is null', () => {
+  test('disables a scene whose commandId is null', () => {
     const plan = planReplace({}, { scenes: [buildScene({ commandId: null })] });
 
     expect(plan.configuration.scenes).toMatchObject([
@@ -159,7 +159,7 @@ describe('dangling ids', () => {
     ]);
   });
 
-  it('disables a scene that is marked as having lost its place', () => {
+  test('disables a scene that is marked as having lost its place', () => {
     const scenes = [{ ...repairedScene, enabled: true }];
 
     const plan = planReplace({}, { commands: [command], scenes });
@@ -167,13 +167,13 @@ describe('dangling ids', () => {
     expect(plan.configuration.scenes).toEqual([repairedScene]);
   });
 
-  it('does not warn about a scene that is already repaired locally', () => {
+  test('does not warn about a scene that is already repaired locally', () => {
     const plan = planMerge({ commands: [command], scenes: [repairedScene] }, { scenes: [scene] });
 
     expect(plan.warnings).toEqual([]);
   });
 
-  it('clears a dangling default with a warning', () => {
+  test('clears a dangling default with a warning', () => {
     expect(planReplace({}, { settings: { defaultCommandId: buildId() } })).toMatchObject({
       configuration: { settings: { defaultCommandId: null } },
       warnings: [{ type: 'danglingDefault' }],
@@ -182,7 +182,7 @@ describe('dangling ids', () => {
 });
 
 describe('changes', () => {
-  it('lists the added, updated and removed records and the changed settings', () => {
+  test('lists the added, updated and removed records and the changed settings', () => {
     const newCommand = buildCommand({ title: 'Maps' });
 
     const { changes } = planReplace(
@@ -201,7 +201,7 @@ describe('changes', () => {
     });
   });
 
-  it('does not count a different key order as an update', () => {
+  test('does not count a different key order as an update', () => {
     const reordered = Object.fromEntries(Object.entries(command).reverse());
 
     expect(planReplace({ commands: [command] }, { commands: [reordered] }).changes.updated).toEqual(

@@ -66,7 +66,7 @@ function buildLargestConfiguration(url) {
   });
 }
 
-it('writes indented JSON that starts with the format, the version and the export time', () => {
+test('writes indented JSON that starts with the format, the version and the export time', () => {
   const text = serializeBackup(buildConfiguration(), Date.parse(EXPORTED_AT));
 
   expect(text.split('\n').slice(0, 4)).toEqual([
@@ -77,7 +77,7 @@ it('writes indented JSON that starts with the format, the version and the export
   ]);
 });
 
-it.each(['"', '家', '🚇'])(
+test.each(['"', '家', '🚇'])(
   'exports the largest configuration, with URLs of %s, to a file that imports',
   (character) => {
     const configuration = buildLargestConfiguration(buildLongestUrl(character));

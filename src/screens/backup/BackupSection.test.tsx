@@ -6,7 +6,8 @@ import {
   buildScene,
 } from '../../../dev/testing/builders';
 import { openTab, pressButton, renderApp } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 import { serializeBackup } from '../../domain/backup/serializeBackup';
 import { MAX_FILE_SIZE_BYTES, MAX_RECORD_COUNT } from '../../domain/model/limits';
 import { selectConfiguration } from '../../store/configuration/selectors';

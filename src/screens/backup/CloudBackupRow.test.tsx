@@ -8,7 +8,8 @@ import {
   renderApp,
   runAndAdvance,
 } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 import { selectConfiguration } from '../../store/configuration/selectors';
 
 const BACKUP_BUTTON_NAME = 'Back up to iCloud now';

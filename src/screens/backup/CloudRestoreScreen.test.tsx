@@ -8,7 +8,8 @@ import {
   reactivateApp,
   renderApp,
 } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 import { createCloudFileName } from '../../domain/backup/cloudFiles';
 import { serializeBackup } from '../../domain/backup/serializeBackup';
 import { selectCommands } from '../../store/configuration/selectors';

@@ -9,8 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { RECORD_LABELS } from '../../domain/backup/backupFormat';
 import type { PortableSetting, RecordSummary } from '../../domain/backup/diffConfigurations';
 import type { CollectionName } from '../../domain/model/types';
-import type { BackupRoutes } from '../../types/backupRoutes';
-import type { ScreenProps } from '../../types/navigation';
+import type { ScreenProps, StackParamList } from '../../types/navigation';
 import { formatNumber } from '../../utils/formatText';
 import { describeWarning } from './describeImport';
 
@@ -34,7 +33,7 @@ function createRecordRows(records: RecordSummary[], iconColor: ListRowProps['ico
   }));
 }
 
-function createSections({ changes, warnings }: BackupRoutes['ImportChanges']) {
+function createSections({ changes, warnings }: StackParamList['ImportChanges']) {
   const sections: { title: string; data: ListRowProps[] }[] = [
     {
       title: 'Warnings',

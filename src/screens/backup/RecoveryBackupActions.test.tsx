@@ -7,7 +7,8 @@ import {
   pressButton,
   renderApp,
 } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 import { createCloudFileName } from '../../domain/backup/cloudFiles';
 import { serializeBackup } from '../../domain/backup/serializeBackup';
 

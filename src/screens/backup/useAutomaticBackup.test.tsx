@@ -8,11 +8,8 @@ import {
   runAndAdvance,
   setSwitch,
 } from '../../../dev/testing/renderApp';
-import {
-  createTestServices,
-  getCommuterConfiguration,
-  startTestApp,
-} from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices, startTestApp } from '../../../dev/testing/startTestApp';
 import { setAutomaticBackup } from '../../store/cloudBackup/settingsThunks';
 
 const SWITCH_NAME = 'Back up automatically';

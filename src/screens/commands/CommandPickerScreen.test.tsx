@@ -1,5 +1,6 @@
 import { openTab, pressButton, pressRole, renderApp } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 import { selectCommandById, selectDefaultCommandId } from '../../store/configuration/selectors';
 
 let store;

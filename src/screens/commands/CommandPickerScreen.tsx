@@ -1,24 +1,18 @@
-import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CommandTile, PlaceholderTile } from '../../components/CommandTile';
+import { GroupedList } from '../../components/GroupedList';
 import { ModalHeader } from '../../components/Headers';
 import { Icon } from '../../components/Icon';
-import { ListGroup, ListGroupItem } from '../../components/ListGroup';
+import { ListGroup } from '../../components/ListGroup';
 import { ListRow, ROW_TILE_SIZE, type ListRowProps } from '../../components/ListRow';
-import { NoResultsState } from '../../components/NoResultsState';
 import { ModalScreen } from '../../components/Screen';
-import {
-  KEYBOARD_SCROLL_PROPS,
-  LIST_WINDOW_PROPS,
-  useContentStyle,
-} from '../../components/ScreenScrollView';
-import { SearchField } from '../../components/SearchField';
-import { SCREEN_MARGIN } from '../../constants/theme';
 import type { Command } from '../../domain/model/types';
 import { useInstalledAppsCheck } from '../../hooks/useInstalledAppsCheck';
 import { useRecordLimit } from '../../hooks/useRecordLimit';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { ScreenProps } from '../../types/navigation';
 import { NotInstalledBadge } from './CommandBadges';
+import { CommandSearchField, NoMatchingCommands } from './CommandSearch';
 import { useAssignCommand } from './useAssignCommand';
 import { useCommandSearch } from './useCommandSearch';
 
@@ -43,10 +37,10 @@ function ChoiceRow({ isSelected, ...rowProps }: ListRowProps & { isSelected: boo
 export function CommandPickerScreen({ route }: ScreenProps<'CommandPicker'>) {
   const { assignment, selectedCommandId } = route.params;
   const navigation = useStackNavigation();
-  const contentStyle = useContentStyle(false);
   const assignCommand = useAssignCommand(assignment);
   const checkCapacity = useRecordLimit('command');
-  const { query, setQuery, isSearching, commands, matchingCommands } = useCommandSearch();
+  const search = useCommandSearch();
+  const { query, isSearching, matchingCommands } = search;
   useInstalledAppsCheck();
 
   function createCommand() {
@@ -55,18 +49,16 @@ export function CommandPickerScreen({ route }: ScreenProps<'CommandPicker'>) {
     }
   }
 
-  function renderRow({ item, index }: ListRenderItemInfo<Command>) {
+  function renderRow(command: Command) {
     return (
-      <ListGroupItem isFirst={index === 0} isLast={index === matchingCommands.length - 1}>
-        <ChoiceRow
-          tile={<CommandTile command={item} size={ROW_TILE_SIZE} />}
-          title={item.title}
-          badge={<NotInstalledBadge url={item.url} />}
-          subtitle={item.url}
-          isSelected={item.id === selectedCommandId}
-          onPress={() => assignCommand(item.id)}
-        />
-      </ListGroupItem>
+      <ChoiceRow
+        tile={<CommandTile command={command} size={ROW_TILE_SIZE} />}
+        title={command.title}
+        badge={<NotInstalledBadge url={command.url} />}
+        subtitle={command.url}
+        isSelected={command.id === selectedCommandId}
+        onPress={() => assignCommand(command.id)}
+      />
     );
   }
 
@@ -96,36 +88,21 @@ export function CommandPickerScreen({ route }: ScreenProps<'CommandPicker'>) {
   return (
     <ModalScreen>
       <ModalHeader {...HEADERS[assignment]} />
-      {commands.length > 0 && (
-        <SearchField
-          placeholder="Search commands"
-          value={query}
-          onChangeText={setQuery}
-          style={styles.search}
-        />
-      )}
-      <FlatList
-        {...KEYBOARD_SCROLL_PROPS}
-        {...LIST_WINDOW_PROPS}
-        data={matchingCommands}
-        renderItem={renderRow}
+      <CommandSearchField search={search} />
+      <GroupedList
+        items={matchingCommands}
+        renderRow={renderRow}
+        contentContainerStyle={styles.content}
         ListHeaderComponent={isSearching ? null : fixedRows}
         ListEmptyComponent={
-          isSearching ? (
-            <NoResultsState
-              query={query}
-              message="Check the spelling, or add it as a command."
-              action={{ label: 'Add a command', onPress: createCommand }}
-            />
-          ) : null
+          isSearching ? <NoMatchingCommands query={query} onAdd={createCommand} /> : null
         }
-        contentContainerStyle={contentStyle}
       />
     </ModalScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: SCREEN_MARGIN, marginBottom: 14 },
+  content: { paddingTop: 14 },
   fixedRows: { marginBottom: 14 },
 });

@@ -9,7 +9,8 @@ import {
   renderApp,
   typeText,
 } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 import * as listRowModule from '../../components/ListRow';
 import { selectOrderedCommands } from '../../store/configuration/selectors';
 

@@ -1,18 +1,15 @@
-import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+import type { ListRenderItemInfo } from 'react-native';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { TabHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { NoCommandsState } from '../../components/NoCommandsState';
-import { NoResultsState } from '../../components/NoResultsState';
 import { Screen } from '../../components/Screen';
 import {
   KEYBOARD_SCROLL_PROPS,
   LIST_WINDOW_PROPS,
   useContentStyle,
 } from '../../components/ScreenScrollView';
-import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SCREEN_MARGIN } from '../../constants/theme';
 import type { Command } from '../../domain/model/types';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useBottomInsets } from '../../hooks/useBottomInsets';
@@ -23,6 +20,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { moveCommand } from '../../store/configuration/commandThunks';
 import { formatCount, formatNumber } from '../../utils/formatText';
 import { CommandRow } from './CommandRow';
+import { CommandSearchField, NoMatchingCommands } from './CommandSearch';
 import { useCommandSearch } from './useCommandSearch';
 
 function OrderHeader({ commands }: { commands: Command[] }) {
@@ -42,7 +40,8 @@ export function CommandsScreen() {
   const contentStyle = useContentStyle(true);
   const { dockClearance } = useBottomInsets();
   const checkCapacity = useRecordLimit('command');
-  const { query, setQuery, isSearching, commands, matchingCommands } = useCommandSearch();
+  const search = useCommandSearch();
+  const { query, setQuery, isSearching, commands, matchingCommands } = search;
   useInstalledAppsCheck();
 
   function addCommand() {
@@ -85,14 +84,7 @@ export function CommandsScreen() {
           <IconButton icon="plus" label="New command" variant="accent" onPress={addCommand} />
         }
       />
-      {commands.length > 0 && (
-        <SearchField
-          placeholder="Search commands"
-          value={query}
-          onChangeText={setQuery}
-          style={styles.search}
-        />
-      )}
+      <CommandSearchField search={search} />
       <ReorderableList
         {...KEYBOARD_SCROLL_PROPS}
         {...LIST_WINDOW_PROPS}
@@ -106,11 +98,7 @@ export function CommandsScreen() {
           commands.length === 0 ? (
             <NoCommandsState />
           ) : (
-            <NoResultsState
-              query={query}
-              message="Check the spelling, or add it as a command."
-              action={{ label: 'Add a command', onPress: addCommand }}
-            />
+            <NoMatchingCommands query={query} onAdd={addCommand} />
           )
         }
         contentContainerStyle={contentStyle}
@@ -118,7 +106,3 @@ export function CommandsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: SCREEN_MARGIN },
-});

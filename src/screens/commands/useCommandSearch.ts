@@ -3,6 +3,8 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectOrderedCommands } from '../../store/configuration/selectors';
 import { filterByQuery } from '../../utils/filterByQuery';
 
+export type CommandSearch = ReturnType<typeof useCommandSearch>;
+
 export function useCommandSearch() {
   const [query, setQuery] = useState('');
   const commands = useAppSelector(selectOrderedCommands);

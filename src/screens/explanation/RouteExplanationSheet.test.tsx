@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { OFFICE_PLACE } from '../../../dev/data/fixedPlaces';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 
 let services;
 

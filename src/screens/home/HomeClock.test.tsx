@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 
 test.each([
   ['08:42', 'granted', 'Next: Office day at 09:30'],

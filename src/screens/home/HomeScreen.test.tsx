@@ -8,7 +8,8 @@ import {
   runAndAdvance,
   sendEvent,
 } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 
 function createCommuterServices(isoTime = '2027-01-12T08:42:00Z', settings = {}) {
   const configuration = getCommuterConfiguration();

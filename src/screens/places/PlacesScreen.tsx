@@ -1,11 +1,9 @@
-import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { GroupedList } from '../../components/GroupedList';
 import { StackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { IconDisc } from '../../components/IconDisc';
-import { ListGroupItem } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
-import { LIST_WINDOW_PROPS, useContentStyle } from '../../components/ScreenScrollView';
 import { SectionFooter } from '../../components/SectionHeader';
 import type { Place } from '../../domain/model/types';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -16,7 +14,6 @@ import { PlaceRow } from './PlaceRow';
 
 export function PlacesScreen() {
   const navigation = useStackNavigation();
-  const contentStyle = useContentStyle(true);
   const checkCapacity = useRecordLimit('place');
   const places = useAppSelector(selectSortedPlaces);
 
@@ -26,15 +23,13 @@ export function PlacesScreen() {
     }
   }
 
-  function renderRow({ item, index }: ListRenderItemInfo<Place>) {
+  function renderRow(place: Place) {
     return (
-      <ListGroupItem isFirst={index === 0} isLast={index === places.length - 1}>
-        <PlaceRow
-          place={item}
-          hasChevron
-          onPress={() => navigation.navigate('PlacePicker', { placeId: item.id })}
-        />
-      </ListGroupItem>
+      <PlaceRow
+        place={place}
+        hasChevron
+        onPress={() => navigation.navigate('PlacePicker', { placeId: place.id })}
+      />
     );
   }
 
@@ -44,10 +39,10 @@ export function PlacesScreen() {
         title="Places"
         action={<IconButton icon="plus" label="New place" variant="accent" onPress={addPlace} />}
       />
-      <FlatList
-        {...LIST_WINDOW_PROPS}
-        data={places}
-        renderItem={renderRow}
+      <GroupedList
+        hasDock
+        items={places}
+        renderRow={renderRow}
         ListEmptyComponent={
           <EmptyState
             illustration={<IconDisc icon="map-marker-outline" size={56} />}
@@ -61,7 +56,6 @@ export function PlacesScreen() {
             <SectionFooter text="Tap a place to rename, move or delete it." />
           ) : null
         }
-        contentContainerStyle={contentStyle}
       />
     </Screen>
   );

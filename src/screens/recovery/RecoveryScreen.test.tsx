@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { fakeNativeViews } from '../../../dev/fakes/fakeNativeViews';
 import { answerDialog, pressButton, renderApp } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 
 function createCorruptServices() {
   const services = createTestServices(getCommuterConfiguration());

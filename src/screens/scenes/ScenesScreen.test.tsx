@@ -10,7 +10,8 @@ import {
   sendEvent,
   setSwitch,
 } from '../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../dev/testing/startTestApp';
 import * as listRowModule from '../../components/ListRow';
 
 const command = buildCommand();

@@ -1,11 +1,10 @@
-import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { CommandTile } from '../../components/CommandTile';
+import { GroupedList } from '../../components/GroupedList';
 import { StackHeader } from '../../components/Headers';
 import { Icon } from '../../components/Icon';
-import { ListGroup, ListGroupItem } from '../../components/ListGroup';
+import { ListGroup } from '../../components/ListGroup';
 import { ListRow, ROW_TILE_SIZE, type ListRowProps } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { LIST_WINDOW_PROPS, useContentStyle } from '../../components/ScreenScrollView';
 import { SectionFooter, SectionHeader } from '../../components/SectionHeader';
 import { buildCommandLink, ROUTE_LINK } from '../../domain/links/deepLinks';
 import type { Command } from '../../domain/model/types';
@@ -75,30 +74,26 @@ function ListHeader() {
 }
 
 export function ShortcutsScreen() {
-  const contentStyle = useContentStyle(true);
   const commands = useAppSelector(selectOrderedCommands);
 
-  function renderRow({ item, index }: ListRenderItemInfo<Command>) {
+  function renderRow(command: Command) {
     return (
-      <ListGroupItem isFirst={index === 0} isLast={index === commands.length - 1}>
-        <LinkRow
-          tile={<CommandTile command={item} size={ROW_TILE_SIZE} />}
-          title={item.title}
-          link={buildCommandLink(item.id)}
-        />
-      </ListGroupItem>
+      <LinkRow
+        tile={<CommandTile command={command} size={ROW_TILE_SIZE} />}
+        title={command.title}
+        link={buildCommandLink(command.id)}
+      />
     );
   }
 
   return (
     <Screen hasDock>
       <StackHeader title="Shortcuts" />
-      <FlatList
-        {...LIST_WINDOW_PROPS}
-        data={commands}
-        renderItem={renderRow}
+      <GroupedList
+        hasDock
+        items={commands}
+        renderRow={renderRow}
         ListHeaderComponent={ListHeader}
-        contentContainerStyle={contentStyle}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { processColor } from 'react-native';
 import { LinearGradient } from './LinearGradient';
 
-it('draws the colours from top to bottom and takes no touches', () => {
+test('draws the colours from top to bottom and takes no touches', () => {
   render(<LinearGradient colors={['#2ed373', '#0a0b0b']} locations={[0, 0.4]} />);
 
   expect(screen.root.props).toMatchObject({

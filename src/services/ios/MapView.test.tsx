@@ -38,14 +38,14 @@ beforeEach(() => {
 });
 
 describe('camera', () => {
-  it('starts at the region without animating', () => {
+  test('starts at the region without animating', () => {
     renderReadyMap();
 
     expect(getNativeView('Map').props.initialRegion).toEqual(convertToNativeRegion(LONDON));
     expect(mockAnimateToRegion).not.toHaveBeenCalled();
   });
 
-  it('defers a move until the map is ready', () => {
+  test('defers a move until the map is ready', () => {
     render(buildMap());
     screen.rerender(buildMap({ region: PARIS }));
     expect(mockAnimateToRegion).not.toHaveBeenCalled();
@@ -55,7 +55,7 @@ describe('camera', () => {
     expect(mockAnimateToRegion.mock.calls).toEqual([[convertToNativeRegion(PARIS), 350]]);
   });
 
-  it('recentres for an equal region with a new identity', () => {
+  test('recentres for an equal region with a new identity', () => {
     renderReadyMap();
 
     screen.rerender(buildMap({ region: { ...LONDON } }));
@@ -63,7 +63,7 @@ describe('camera', () => {
     expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
   });
 
-  it('stays where it is when another prop changes', () => {
+  test('stays where it is when another prop changes', () => {
     renderReadyMap();
 
     screen.rerender(buildMap({ showsDevicePosition: true }));
@@ -71,7 +71,7 @@ describe('camera', () => {
     expect(mockAnimateToRegion).not.toHaveBeenCalled();
   });
 
-  it('moves without animation under Reduce Motion', () => {
+  test('moves without animation under Reduce Motion', () => {
     useReducedMotion.mockReturnValue(true);
     renderReadyMap();
 
@@ -82,7 +82,7 @@ describe('camera', () => {
 });
 
 describe('events', () => {
-  it('reports the coordinate of a long-press', () => {
+  test('reports the coordinate of a long-press', () => {
     const onLongPress = jest.fn();
     renderReadyMap({ onLongPress });
 
@@ -92,7 +92,7 @@ describe('events', () => {
     expect(onLongPress.mock.calls).toEqual([[PARIS.center]]);
   });
 
-  it('reports the region after the camera stops', () => {
+  test('reports the region after the camera stops', () => {
     const onRegionChange = jest.fn();
     renderReadyMap({ onRegionChange });
 
@@ -104,7 +104,7 @@ describe('events', () => {
     });
   });
 
-  it('lets touches through when it is not interactive', () => {
+  test('lets touches through when it is not interactive', () => {
     render(buildMap({ isInteractive: false, accessibilityLabel: 'Map' }));
 
     expect(screen.getByRole('image', { name: 'Map' })).toHaveProp('pointerEvents', 'none');
@@ -114,7 +114,7 @@ describe('events', () => {
 describe('marker', () => {
   const marker = { coordinate: LONDON.center, kind: 'place', circleRadiusM: 200 };
 
-  it('moves the same native views instead of replacing them', () => {
+  test('moves the same native views instead of replacing them', () => {
     renderReadyMap({ marker });
     const [circle, pin] = [getNativeView('Circle'), getNativeView('Marker')];
 
@@ -125,7 +125,7 @@ describe('marker', () => {
     expect(pin.props.coordinate).toEqual({ latitude: 48.9, longitude: 2.4 });
   });
 
-  it('keeps the circle radius above 0', () => {
+  test('keeps the circle radius above 0', () => {
     renderReadyMap({ marker: { ...marker, circleRadiusM: 0 } });
 
     expect(getNativeView('Circle').props.radius).toBeGreaterThan(0);

@@ -7,7 +7,7 @@ function renderPicker(minuteOfDay) {
   return { picker: screen.getByLabelText('Start'), onChange };
 }
 
-it.each([
+test.each([
   [0, '00:00'],
   [510, '08:30'],
   [1439, '23:59'],
@@ -18,11 +18,11 @@ it.each([
   expect(new Date(picker.props.date).toISOString().slice(11, 16)).toBe(expectedTime);
 });
 
-it('passes midnight as a non-zero date, because the native view skips 0', () => {
+test('passes midnight as a non-zero date, because the native view skips 0', () => {
   expect(renderPicker(0).picker.props.date).not.toBe(0);
 });
 
-it('reports the chosen minute of the day', () => {
+test('reports the chosen minute of the day', () => {
   const { picker, onChange } = renderPicker(510);
 
   fireEvent(picker, 'change', { nativeEvent: { timestamp: Date.UTC(2001, 0, 1, 22, 15) } });
@@ -30,7 +30,7 @@ it('reports the chosen minute of the day', () => {
   expect(onChange.mock.calls).toEqual([[1335]]);
 });
 
-it('reports nothing when the wheel is dismissed', () => {
+test('reports nothing when the wheel is dismissed', () => {
   const { picker, onChange } = renderPicker(510);
 
   fireEvent(picker, 'pickerDismiss');

@@ -1,7 +1,7 @@
 import { emitAppState } from '../../../dev/testing/ios/systemEvents';
 import { appLifecycle } from './appLifecycle';
 
-it.each([
+test.each([
   ['active', 'active'],
   ['inactive', 'inactive'],
   ['background', 'background'],
@@ -12,7 +12,7 @@ it.each([
   expect(appLifecycle.getState()).toBe(expectedState);
 });
 
-it('reports changes until unsubscribed', () => {
+test('reports changes until unsubscribed', () => {
   const listener = jest.fn();
   const unsubscribe = appLifecycle.subscribe(listener);
 

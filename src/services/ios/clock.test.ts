@@ -4,7 +4,7 @@ import { registerNativeModule } from '../../../dev/testing/ios/nativeModules';
 const localizeModule = registerNativeModule('RNLocalize', { uses24HourClock: jest.fn() });
 const { clock } = require('./clock');
 
-it('reads the UTC offset of an instant natively at every call', () => {
+test('reads the UTC offset of an instant natively at every call', () => {
   cuehopModule.getUtcOffsetMinutes.mockReturnValueOnce(0).mockReturnValueOnce(480);
 
   const offsets = [clock.getUtcOffsetMinutes(1000), clock.getUtcOffsetMinutes(1000)];
@@ -13,7 +13,7 @@ it('reads the UTC offset of an instant natively at every call', () => {
   expect(cuehopModule.getUtcOffsetMinutes).toHaveBeenLastCalledWith(1000);
 });
 
-it('follows a change of the 24-hour setting', () => {
+test('follows a change of the 24-hour setting', () => {
   localizeModule.uses24HourClock.mockReturnValueOnce(true).mockReturnValueOnce(false);
 
   expect([clock.uses24HourClock(), clock.uses24HourClock()]).toEqual([true, false]);

@@ -56,14 +56,14 @@ describeCloudBackupContract('iOS 17 and later', () => createIosHarness(false));
 describeCloudBackupContract('the fake', createFakeHarness);
 
 describe('cloudBackup', () => {
-  it('is unavailable when the account has no container', async () => {
+  test('is unavailable when the account has no container', async () => {
     cloudState.hasContainer = false;
 
     expect(await cloudBackup.isAvailable()).toBe(false);
     await expect(cloudBackup.listFileNames()).rejects.toMatchObject({ code: 'unavailable' });
   });
 
-  it('becomes available after a sign-in without a restart', async () => {
+  test('becomes available after a sign-in without a restart', async () => {
     cloudState.isSignedIn = false;
     await cloudBackup.isAvailable();
 
@@ -72,7 +72,7 @@ describe('cloudBackup', () => {
     expect(await cloudBackup.isAvailable()).toBe(true);
   });
 
-  it('lists a file once beside its placeholder and omits hidden entries', async () => {
+  test('lists a file once beside its placeholder and omits hidden entries', async () => {
     addRemoteFile('a.json', '{}');
     cloudStoreModule.readDir.mockResolvedValueOnce([
       '/iCloud~com.cuehop.app/Documents/.a.json.icloud',
@@ -83,7 +83,7 @@ describe('cloudBackup', () => {
     expect(await cloudBackup.listFileNames()).toEqual(['a.json']);
   });
 
-  it('reports an offline upload as waiting, not as failed', async () => {
+  test('reports an offline upload as waiting, not as failed', async () => {
     await cloudBackup.createFile('a.json', '{}');
     updateFiles(Boolean, { uploadErrorCode: UPLOAD_ERROR_CODES.offline });
 
@@ -93,7 +93,7 @@ describe('cloudBackup', () => {
     });
   });
 
-  it('treats a file that iCloud has not registered as local and waiting', async () => {
+  test('treats a file that iCloud has not registered as local and waiting', async () => {
     cloudStoreModule.stat
       .mockRejectedValueOnce(createNativeError('ERR_NOT_EXIST'))
       .mockResolvedValueOnce({ name: 'a.json' });
@@ -104,7 +104,7 @@ describe('cloudBackup', () => {
     });
   });
 
-  it('rejects a failed listing instead of returning no files', async () => {
+  test('rejects a failed listing instead of returning no files', async () => {
     addRemoteFile('a.json', '{}');
     cloudStoreModule.readDir.mockRejectedValueOnce(createNativeError('ERR_LIST_FILES'));
 

@@ -6,10 +6,10 @@ jest.mock('react-native-quick-crypto', () => require('node:crypto'));
 // Hermes has no global crypto.
 delete globalThis.crypto;
 
-it('returns a lower-case version 4 UUID', () => {
+test('returns a lower-case version 4 UUID', () => {
   expect(createId()).toMatch(/^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/);
 });
 
-it('returns a new id at each call', () => {
+test('returns a new id at each call', () => {
   expect(createId()).not.toBe(createId());
 });

@@ -12,7 +12,7 @@ function getButton(label) {
 }
 
 describe('dialogs', () => {
-  it('resolves an alert when the user taps OK', async () => {
+  test('resolves an alert when the user taps OK', async () => {
     const alert = dialogs.alert({ title: 'Saved' });
 
     getButton('OK').onPress();
@@ -20,7 +20,7 @@ describe('dialogs', () => {
     await expect(alert).resolves.toBeUndefined();
   });
 
-  it.each([
+  test.each([
     ['Delete', true],
     ['Cancel', false],
   ])('resolves a tap on %s as %s', async (label, expectedAnswer) => {
@@ -31,7 +31,7 @@ describe('dialogs', () => {
     expect(await answer).toBe(expectedAnswer);
   });
 
-  it('styles a destructive confirmation and its own cancel label', () => {
+  test('styles a destructive confirmation and its own cancel label', () => {
     dialogs.confirm({
       title: 'Discard changes?',
       confirmLabel: 'Discard',
@@ -44,13 +44,13 @@ describe('dialogs', () => {
   });
 });
 
-it('copies text to the system clipboard', () => {
+test('copies text to the system clipboard', () => {
   clipboard.setText('cuehop://route');
 
   expect(clipboardModule.setString).toHaveBeenCalledWith('cuehop://route');
 });
 
-it.each([
+test.each([
   ['selection', 'selection'],
   ['impact', 'impactMedium'],
   ['success', 'notificationSuccess'],

@@ -14,7 +14,7 @@ const TEXT = '{"name":"上班 🚇"}';
 const BYTES = Buffer.from(TEXT);
 
 describe('pickFile', () => {
-  it.each(['backup.json', 'backup 2.json', '备份 (1).json', '100%20 #1?.json'])(
+  test.each(['backup.json', 'backup 2.json', '备份 (1).json', '100%20 #1?.json'])(
     'reads a file named %s',
     async (name) => {
       stubPickedFile(name, BYTES);
@@ -25,7 +25,7 @@ describe('pickFile', () => {
     },
   );
 
-  it('measures a file whose size is null without reading it', async () => {
+  test('measures a file whose size is null without reading it', async () => {
     stubPickedFile('备份 (1).json', BYTES, { size: null });
 
     const file = await fileTransfer.pickFile();
@@ -34,19 +34,19 @@ describe('pickFile', () => {
     expect(fsModule.readFile).not.toHaveBeenCalled();
   });
 
-  it('takes a null name from the URI', async () => {
+  test('takes a null name from the URI', async () => {
     stubPickedFile('备份 (1).json', BYTES, { name: null });
 
     expect((await fileTransfer.pickFile()).name).toBe('备份 (1).json');
   });
 
-  it('keeps a BOM', async () => {
+  test('keeps a BOM', async () => {
     stubPickedFile('backup.json', Buffer.from(`\uFEFF${TEXT}`));
 
     expect(await (await fileTransfer.pickFile()).readText()).toBe(`\uFEFF${TEXT}`);
   });
 
-  it.each([
+  test.each([
     ['UTF-16LE', Buffer.from(`\uFEFF${TEXT}`, 'utf16le')],
     ['UTF-16BE', Buffer.from(`\uFEFF${TEXT}`, 'utf16le').swap16()],
     ['Latin-1', Buffer.from('{"name":"Café"}', 'latin1')],
@@ -58,7 +58,7 @@ describe('pickFile', () => {
     await expect(file.readText()).rejects.toBeInstanceOf(FileEncodingError);
   });
 
-  it('does not report a read failure as an encoding error', async () => {
+  test('does not report a read failure as an encoding error', async () => {
     stubPickedFile('backup.json', BYTES);
     const file = await fileTransfer.pickFile();
     files.clear();
@@ -66,7 +66,7 @@ describe('pickFile', () => {
     await expect(file.readText()).rejects.toMatchObject({ code: 'ENOENT' });
   });
 
-  it('deletes the temporary copy on release', async () => {
+  test('deletes the temporary copy on release', async () => {
     stubPickedFile('备份 (1).json', BYTES);
 
     await (await fileTransfer.pickFile()).release();
@@ -74,7 +74,7 @@ describe('pickFile', () => {
     expect(files.size).toBe(0);
   });
 
-  it('resolves a release when the copy is already gone', async () => {
+  test('resolves a release when the copy is already gone', async () => {
     stubPickedFile('backup.json', BYTES);
     const file = await fileTransfer.pickFile();
     files.clear();
@@ -82,7 +82,7 @@ describe('pickFile', () => {
     await expect(file.release()).resolves.toBeUndefined();
   });
 
-  it('asks for a copy, never the original', async () => {
+  test('asks for a copy, never the original', async () => {
     stubPickedFile('backup.json', BYTES);
 
     await fileTransfer.pickFile();
@@ -90,19 +90,19 @@ describe('pickFile', () => {
     expect(pickerModule.pick).toHaveBeenCalledWith(expect.objectContaining({ mode: 'import' }));
   });
 
-  it('resolves null when the user cancels', async () => {
+  test('resolves null when the user cancels', async () => {
     pickerModule.pick.mockRejectedValueOnce(createNativeError('OPERATION_CANCELED'));
 
     expect(await fileTransfer.pickFile()).toBeNull();
   });
 
-  it('resolves null when the picker is already open', async () => {
+  test('resolves null when the picker is already open', async () => {
     pickerModule.pick.mockRejectedValueOnce(createNativeError('ASYNC_OP_IN_PROGRESS'));
 
     expect(await fileTransfer.pickFile()).toBeNull();
   });
 
-  it('rejects when the picker fails', async () => {
+  test('rejects when the picker fails', async () => {
     pickerModule.pick.mockRejectedValueOnce(createNativeError('NULL_PRESENTER'));
 
     await expect(fileTransfer.pickFile()).rejects.toMatchObject({ code: 'NULL_PRESENTER' });
@@ -110,7 +110,7 @@ describe('pickFile', () => {
 });
 
 describe('shareTextFile', () => {
-  it.each(['cuehop-backup-2027-01-12.json', '备份 #1.json'])(
+  test.each(['cuehop-backup-2027-01-12.json', '备份 #1.json'])(
     'offers %s as a UTF-8 file with no message',
     async (fileName) => {
       let offer;
@@ -126,7 +126,7 @@ describe('shareTextFile', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['shared', true],
     ['cancelled', false],
   ])('resolves "%s" and deletes the temporary file', async (expectedResult, success) => {
@@ -136,7 +136,7 @@ describe('shareTextFile', () => {
     expect(files.size).toBe(0);
   });
 
-  it('deletes the temporary file when sharing fails', async () => {
+  test('deletes the temporary file when sharing fails', async () => {
     shareModule.open.mockRejectedValueOnce(createNativeError('error', 'activityError'));
 
     await expect(fileTransfer.shareTextFile('backup.json', TEXT)).rejects.toThrow('activityError');

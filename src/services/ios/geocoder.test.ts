@@ -20,7 +20,7 @@ function buildPlacemark(overrides = {}) {
 const NO_STREET = { streetNumber: '', street: '' };
 
 describe('search', () => {
-  it('returns the name, the address and the coordinate', async () => {
+  test('returns the name, the address and the coordinate', async () => {
     cuehopModule.searchPlacemarks.mockResolvedValue([buildPlacemark({ name: 'Corner Café' })]);
 
     expect(await geocoder.search('café', null)).toEqual([
@@ -28,7 +28,7 @@ describe('search', () => {
     ]);
   });
 
-  it('returns a null address for a place that has none', async () => {
+  test('returns a null address for a place that has none', async () => {
     cuehopModule.searchPlacemarks.mockResolvedValue([
       buildPlacemark({ ...NO_STREET, name: 'North Sea', district: '', city: '' }),
     ]);
@@ -36,7 +36,7 @@ describe('search', () => {
     expect(await geocoder.search('sea', null)).toMatchObject([{ address: null }]);
   });
 
-  it('gives a town its region and country', async () => {
+  test('gives a town its region and country', async () => {
     const town = {
       name: 'Springfield',
       district: '',
@@ -51,13 +51,13 @@ describe('search', () => {
     ]);
   });
 
-  it('returns at most 10 results', async () => {
+  test('returns at most 10 results', async () => {
     cuehopModule.searchPlacemarks.mockResolvedValue(Array(25).fill(buildPlacemark()));
 
     expect(await geocoder.search('square', null)).toHaveLength(10);
   });
 
-  it.each([
+  test.each([
     [{ center: { lat: 31.2, lon: 121.5 }, spanM: 800 }, [31.2, 121.5, 800]],
     [null, [0, 0, 0]],
   ])('passes the bias region %j as %j', async (biasRegion, expectedArguments) => {
@@ -68,7 +68,7 @@ describe('search', () => {
     expect(cuehopModule.searchPlacemarks).toHaveBeenLastCalledWith('地铁', ...expectedArguments);
   });
 
-  it('rejects when the geocoder is unreachable', async () => {
+  test('rejects when the geocoder is unreachable', async () => {
     cuehopModule.searchPlacemarks.mockRejectedValue(createNativeError('ERR_GEOCODER'));
 
     await expect(geocoder.search('café', null)).rejects.toThrow('ERR_GEOCODER');
@@ -76,7 +76,7 @@ describe('search', () => {
 });
 
 describe('reverse', () => {
-  it.each([
+  test.each([
     ['14 Alder Square, Islington, London', {}],
     ['14 Alder Square, Islington, London', { name: 'N1 1AA' }],
     [
@@ -107,13 +107,13 @@ describe('reverse', () => {
     expect(await geocoder.reverse(51.5, -0.1)).toBe(expectedAddress);
   });
 
-  it('resolves null when there is no result', async () => {
+  test('resolves null when there is no result', async () => {
     cuehopModule.reverseGeocode.mockResolvedValue([]);
 
     expect(await geocoder.reverse(0, 0)).toBeNull();
   });
 
-  it('rejects when the geocoder is unreachable', async () => {
+  test('rejects when the geocoder is unreachable', async () => {
     cuehopModule.reverseGeocode.mockRejectedValue(createNativeError('ERR_GEOCODER'));
 
     await expect(geocoder.reverse(51.5, -0.1)).rejects.toThrow('ERR_GEOCODER');

@@ -19,23 +19,23 @@ beforeEach(() => {
 });
 
 describe('linkSource', () => {
-  it('returns the launch URL', async () => {
+  test('returns the launch URL', async () => {
     Linking.getInitialURL.mockResolvedValue(COMMAND_LINK);
 
     expect(await linkSource.getInitialUrl()).toBe(COMMAND_LINK);
   });
 
-  it('returns null for a launch from the icon', async () => {
+  test('returns null for a launch from the icon', async () => {
     expect(await linkSource.getInitialUrl()).toBeNull();
   });
 
-  it('returns an intent that ran before JavaScript as the initial URL', async () => {
+  test('returns an intent that ran before JavaScript as the initial URL', async () => {
     storeRouteLink();
 
     expect(await linkSource.getInitialUrl()).toBe(ROUTE_LINK);
   });
 
-  it('delivers an intent that ran before JavaScript once when the app becomes active later', async () => {
+  test('delivers an intent that ran before JavaScript once when the app becomes active later', async () => {
     storeRouteLink();
 
     const { urls, startup } = startListening();
@@ -45,7 +45,7 @@ describe('linkSource', () => {
     expect(urls).toEqual([ROUTE_LINK]);
   });
 
-  it('delivers an intent that ran before JavaScript once when the app becomes active first', async () => {
+  test('delivers an intent that ran before JavaScript once when the app becomes active first', async () => {
     storeRouteLink();
 
     const { urls, startup } = startListening();
@@ -55,7 +55,7 @@ describe('linkSource', () => {
     expect(urls).toEqual([ROUTE_LINK]);
   });
 
-  it('delivers an intent that runs during start-up once', async () => {
+  test('delivers an intent that runs during start-up once', async () => {
     const { urls, startup } = startListening();
     storeRouteLink();
     await startup;
@@ -63,7 +63,7 @@ describe('linkSource', () => {
     expect(urls).toEqual([ROUTE_LINK]);
   });
 
-  it('delivers each warm intent once', async () => {
+  test('delivers each warm intent once', async () => {
     const { urls, startup } = startListening();
     await startup;
 
@@ -76,7 +76,7 @@ describe('linkSource', () => {
     expect(urls).toEqual([ROUTE_LINK, ROUTE_LINK]);
   });
 
-  it('delivers a repeated deep link each time', () => {
+  test('delivers a repeated deep link each time', () => {
     const { urls } = startListening();
 
     emitUrl(COMMAND_LINK);
@@ -85,7 +85,7 @@ describe('linkSource', () => {
     expect(urls).toEqual([COMMAND_LINK, COMMAND_LINK]);
   });
 
-  it('delivers nothing after unsubscribing', async () => {
+  test('delivers nothing after unsubscribing', async () => {
     const { urls, startup, unsubscribe } = startListening();
     await startup;
 
@@ -99,19 +99,19 @@ describe('linkSource', () => {
 });
 
 describe('urlOpener', () => {
-  it('resolves false for a declared scheme with no app', async () => {
+  test('resolves false for a declared scheme with no app', async () => {
     Linking.canOpenURL.mockResolvedValueOnce(false);
 
     expect(await urlOpener.canOpenUrl('slack://open')).toBe(false);
   });
 
-  it('rejects the check of an undeclared scheme', async () => {
+  test('rejects the check of an undeclared scheme', async () => {
     Linking.canOpenURL.mockRejectedValueOnce(new Error('Add bear to LSApplicationQueriesSchemes'));
 
     await expect(urlOpener.canOpenUrl('bear://')).rejects.toThrow('LSApplicationQueriesSchemes');
   });
 
-  it('rejects a failed open', async () => {
+  test('rejects a failed open', async () => {
     Linking.openURL.mockImplementationOnce((url) =>
       Promise.reject(new Error(`Unable to open URL: ${url}`)),
     );

@@ -7,7 +7,7 @@ beforeEach(() => {
 });
 
 describe('getAuthorization', () => {
-  it.each([
+  test.each([
     ['denied', 'undetermined'],
     ['granted', 'granted'],
     ['blocked', 'denied'],
@@ -18,7 +18,7 @@ describe('getAuthorization', () => {
     expect(await locationProvider.getAuthorization()).toEqual({ permission, isPrecise: true });
   });
 
-  it('reports Precise Location off', async () => {
+  test('reports Precise Location off', async () => {
     Object.assign(permissionState, { status: 'granted', accuracy: 'reduced' });
 
     expect(await locationProvider.getAuthorization()).toEqual({
@@ -27,14 +27,14 @@ describe('getAuthorization', () => {
     });
   });
 
-  it('reports Location Services off', async () => {
+  test('reports Location Services off', async () => {
     permissionState.status = 'blocked';
     cuehopModule.isLocationServicesEnabled.mockResolvedValue(false);
 
     expect(await locationProvider.getAuthorization()).toMatchObject({ permission: 'servicesOff' });
   });
 
-  it('skips the blocking Location Services check when permission is granted', async () => {
+  test('skips the blocking Location Services check when permission is granted', async () => {
     permissionState.status = 'granted';
 
     await locationProvider.getAuthorization();
@@ -44,7 +44,7 @@ describe('getAuthorization', () => {
 });
 
 describe('requestAuthorization', () => {
-  it.each([
+  test.each([
     ['granted', 'granted'],
     ['blocked', 'denied'],
   ])('resolves the answer %s as %s', async (promptAnswer, permission) => {

@@ -1,7 +1,7 @@
 import { getDistanceM } from '../../domain/geo/getDistanceM';
 import { convertFromNativeRegion, convertToNativeRegion } from './mapRegions';
 
-it.each([0, 51.5, -70])('spans the same distance on both axes at latitude %d', (lat) => {
+test.each([0, 51.5, -70])('spans the same distance on both axes at latitude %d', (lat) => {
   const center = { lat, lon: 10 };
 
   const { latitudeDelta, longitudeDelta } = convertToNativeRegion({ center, spanM: 800 });
@@ -10,14 +10,14 @@ it.each([0, 51.5, -70])('spans the same distance on both axes at latitude %d', (
   expect(getDistanceM(center, { lat, lon: 10 + longitudeDelta })).toBeCloseTo(800, 0);
 });
 
-it('never spans more than the globe', () => {
+test('never spans more than the globe', () => {
   expect(convertToNativeRegion({ center: { lat: 90, lon: 0 }, spanM: 5e7 })).toMatchObject({
     latitudeDelta: 180,
     longitudeDelta: 360,
   });
 });
 
-it.each(['latitudeDelta', 'longitudeDelta'])(
+test.each(['latitudeDelta', 'longitudeDelta'])(
   'recovers the span after MapKit extends %s to fill the view',
   (delta) => {
     const region = convertToNativeRegion({ center: { lat: 51.5, lon: -0.1 }, spanM: 800 });

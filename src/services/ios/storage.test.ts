@@ -6,7 +6,7 @@ const storageModule = registerNativeModule('RNAsyncStorage', {
 });
 const { storage } = require('./storage');
 
-it('writes all entries to the "cuehop" database in one native call', async () => {
+test('writes all entries to the "cuehop" database in one native call', async () => {
   await storage.setMany({ commands: '[]', scenes: '[1]' });
 
   const expectedEntries = [
@@ -16,7 +16,7 @@ it('writes all entries to the "cuehop" database in one native call', async () =>
   expect(storageModule.setValues.mock.calls).toEqual([['cuehop', expectedEntries]]);
 });
 
-it('maps a key with no stored value to null', async () => {
+test('maps a key with no stored value to null', async () => {
   storageModule.getValues.mockResolvedValueOnce([
     { key: 'commands', value: '[]' },
     { key: 'places', value: null },
@@ -29,7 +29,7 @@ it('maps a key with no stored value to null', async () => {
   });
 });
 
-it('rejects a failed read instead of returning nulls', async () => {
+test('rejects a failed read instead of returning nulls', async () => {
   storageModule.getValues.mockRejectedValueOnce(new Error('disk I/O error'));
 
   await expect(storage.getMany(['commands'])).rejects.toThrow('disk I/O error');

@@ -22,7 +22,7 @@ afterEach(() => {
   watches.splice(0).forEach(({ unsubscribe }) => unsubscribe());
 });
 
-it('requests every accurate update and never prompts', () => {
+test('requests every accurate update and never prompts', () => {
   startWatch();
 
   expect(geolocationModule.setConfiguration).toHaveBeenCalledWith(
@@ -34,7 +34,7 @@ it('requests every accurate update and never prompts', () => {
   });
 });
 
-it.each([12, -1])('reports a fix with accuracy %d', (accuracyM) => {
+test.each([12, -1])('reports a fix with accuracy %d', (accuracyM) => {
   const { onFix } = startWatch();
 
   emitPosition(accuracyM);
@@ -42,7 +42,7 @@ it.each([12, -1])('reports a fix with accuracy %d', (accuracyM) => {
   expect(onFix.mock.calls).toEqual([[{ lat: 51.5, lon: -0.1, accuracyM, timestamp: 1000 }]]);
 });
 
-it.each([
+test.each([
   [1, 'denied'],
   [2, 'unavailable'],
 ])('reports error code %d as %s', (code, expectedError) => {
@@ -53,7 +53,7 @@ it.each([
   expect(onError.mock.calls).toEqual([[expectedError]]);
 });
 
-it('stops GPS only after the last subscriber leaves', () => {
+test('stops GPS only after the last subscriber leaves', () => {
   const [first, second] = [startWatch(), startWatch()];
 
   first.unsubscribe();
@@ -63,7 +63,7 @@ it('stops GPS only after the last subscriber leaves', () => {
   expect(geolocationModule.stopObserving).toHaveBeenCalledTimes(1);
 });
 
-it('keeps overlapping watches independent', () => {
+test('keeps overlapping watches independent', () => {
   const [first, second] = [startWatch(), startWatch()];
   first.unsubscribe();
   const third = startWatch();
@@ -74,7 +74,7 @@ it('keeps overlapping watches independent', () => {
   expect([first, second, third].map(({ onFix }) => onFix.mock.calls.length)).toEqual([0, 0, 1]);
 });
 
-it('does not stop a later watch when an earlier one unsubscribes twice', () => {
+test('does not stop a later watch when an earlier one unsubscribes twice', () => {
   const first = startWatch();
   first.unsubscribe();
   const second = startWatch();

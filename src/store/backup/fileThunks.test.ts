@@ -1,9 +1,6 @@
 import { stubPickedFile } from '../../../dev/testing/ios/fileModuleMocks';
-import {
-  createTestServices,
-  getCommuterConfiguration,
-  startTestApp,
-} from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { createTestServices, startTestApp } from '../../../dev/testing/startTestApp';
 import { serializeBackup } from '../../domain/backup/serializeBackup';
 import { MAX_FILE_SIZE_BYTES } from '../../domain/model/limits';
 import { fileTransfer as iosFileTransfer } from '../../services/ios/fileTransfer';

@@ -1,10 +1,6 @@
 import { buildCommand, buildConfiguration } from '../../../dev/testing/builders';
-import {
-  advanceTimers,
-  createTestServices,
-  getCommuterConfiguration,
-  startTestApp,
-} from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { advanceTimers, createTestServices, startTestApp } from '../../../dev/testing/startTestApp';
 import { commandsSaved, settingsChanged } from '../configuration/configurationSlice';
 import { replaceConfiguration } from './storageThunks';
 

@@ -1,9 +1,5 @@
-import {
-  advanceTimers,
-  createTestServices,
-  getCommuterConfiguration,
-  startTestApp,
-} from '../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../dev/testing/getCommuterConfiguration';
+import { advanceTimers, createTestServices, startTestApp } from '../../../dev/testing/startTestApp';
 import { openCommand } from './openCommand';
 import { runGo } from './runTrigger';
 

@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
+import { GroupedList } from '../../../components/GroupedList';
 import { IconDisc } from '../../../components/IconDisc';
-import { ListGroupItem } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { LIST_WINDOW_PROPS, useContentStyle } from '../../../components/ScreenScrollView';
 import { COMMAND_COLORS } from '../../../constants/theme';
 import { buildDirectionsUrl, type TravelMode } from '../../../domain/links/buildUrls';
 import type { Place } from '../../../domain/model/types';
@@ -26,7 +24,6 @@ const TRAVEL_MODE_ICONS: Record<TravelMode, string> = {
 };
 
 export function DirectionsBuilder({ onBack, onBuild }: BuilderFormProps) {
-  const contentStyle = useContentStyle(false);
   const places = useAppSelector(selectSortedPlaces);
   const { convertToMap } = useAppSelector(selectMapDatum);
   const [travelMode, setTravelMode] = useState<TravelMode>('Transit');
@@ -40,28 +37,25 @@ export function DirectionsBuilder({ onBack, onBuild }: BuilderFormProps) {
     });
   }
 
-  function renderRow({ item, index }: ListRenderItemInfo<Place>) {
+  function renderRow(place: Place) {
     return (
-      <ListGroupItem isFirst={index === 0} isLast={index === places.length - 1}>
-        <ListRow
-          icon="map-marker-outline"
-          title={item.name}
-          isTitleProminent
-          subtitle={item.address ?? formatCoordinate(item)}
-          subtitleLineCount={1}
-          hasChevron
-          onPress={() => buildCommand(item)}
-        />
-      </ListGroupItem>
+      <ListRow
+        icon="map-marker-outline"
+        title={place.name}
+        isTitleProminent
+        subtitle={place.address ?? formatCoordinate(place)}
+        subtitleLineCount={1}
+        hasChevron
+        onPress={() => buildCommand(place)}
+      />
     );
   }
 
   return (
     <BuilderLayout title="Directions to a place" onBack={onBack}>
-      <FlatList
-        {...LIST_WINDOW_PROPS}
-        data={places}
-        renderItem={renderRow}
+      <GroupedList
+        items={places}
+        renderRow={renderRow}
         ListHeaderComponent={
           places.length > 0 ? (
             <OptionChips
@@ -78,7 +72,6 @@ export function DirectionsBuilder({ onBack, onBuild }: BuilderFormProps) {
             message="Add one in Settings, under Places. It will appear here as a destination."
           />
         }
-        contentContainerStyle={contentStyle}
       />
     </BuilderLayout>
   );

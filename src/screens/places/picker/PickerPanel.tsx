@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 import { DeleteRow } from '../../../components/DeleteRow';
+import { GroupedList } from '../../../components/GroupedList';
 import { IconButton } from '../../../components/IconButton';
-import { ListGroup, ListGroupItem } from '../../../components/ListGroup';
-import { LIST_WINDOW_PROPS, useContentStyle } from '../../../components/ScreenScrollView';
+import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { findUsage } from '../../../domain/model/findUsage';
@@ -49,7 +49,6 @@ export function PickerPanel({
   onPickSavedPlace,
 }: PickerProps & { pin: Pin }) {
   const navigation = useStackNavigation();
-  const contentStyle = useContentStyle(false);
   const savedPlaces = useAppSelector(selectSortedPlaces);
   const places = scene ? savedPlaces : [];
   const listRef = useRef<FlatList<Place>>(null);
@@ -58,37 +57,35 @@ export function PickerPanel({
     listRef.current?.scrollToOffset({ offset: 0 });
   }, [pin.coordinate]);
 
-  function renderRow({ item, index }: ListRenderItemInfo<Place>) {
-    const isSelected = item.id === scene?.placeId;
+  function renderRow(place: Place) {
+    const isSelected = place.id === scene?.placeId;
     return (
-      <ListGroupItem isFirst={index === 0} isLast={index === places.length - 1}>
-        <PlaceRow
-          place={item}
-          role="radio"
-          aria-checked={isSelected}
-          {...(isSelected && { icon: 'check-circle', iconColor: 'accentText' })}
-          onPress={() => onPickSavedPlace(item.id)}
-          accessory={
-            <IconButton
-              icon="dots-horizontal"
-              label={`Edit ${item.name}`}
-              variant="plain"
-              onPress={() => navigation.push('PlacePicker', { placeId: item.id })}
-              style={styles.editButton}
-            />
-          }
-        />
-      </ListGroupItem>
+      <PlaceRow
+        place={place}
+        role="radio"
+        aria-checked={isSelected}
+        {...(isSelected && { icon: 'check-circle', iconColor: 'accentText' })}
+        onPress={() => onPickSavedPlace(place.id)}
+        accessory={
+          <IconButton
+            icon="dots-horizontal"
+            label={`Edit ${place.name}`}
+            variant="plain"
+            onPress={() => navigation.push('PlacePicker', { placeId: place.id })}
+            style={styles.editButton}
+          />
+        }
+      />
     );
   }
 
   return (
-    <FlatList
-      {...LIST_WINDOW_PROPS}
+    <GroupedList
       ref={listRef}
-      data={places}
-      renderItem={renderRow}
-      keyboardShouldPersistTaps="handled"
+      items={places}
+      renderRow={renderRow}
+      // The screen already moves above the keyboard.
+      automaticallyAdjustKeyboardInsets={false}
       ListHeaderComponent={
         <>
           <PinCard pin={pin} />
@@ -97,7 +94,7 @@ export function PickerPanel({
         </>
       }
       style={styles.panel}
-      contentContainerStyle={[contentStyle, styles.content]}
+      contentContainerStyle={styles.content}
     />
   );
 }

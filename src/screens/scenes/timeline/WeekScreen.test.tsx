@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildScene } from '../../../../dev/testing/builders';
 import { openTab, pressButton, pressRole, renderApp } from '../../../../dev/testing/renderApp';
-import { createTestServices, getCommuterConfiguration } from '../../../../dev/testing/startTestApp';
+import { getCommuterConfiguration } from '../../../../dev/testing/getCommuterConfiguration';
+import { createTestServices } from '../../../../dev/testing/startTestApp';
 
 beforeEach(async () => {
   const configuration = getCommuterConfiguration();
