@@ -17,6 +17,8 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
+  // Metro's order, so that an import resolves to the same file here as on the phone.
+  moduleFileExtensions: ['js', 'jsx', 'json', 'ts', 'tsx', 'mjs', 'cjs', 'node'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/build/'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],

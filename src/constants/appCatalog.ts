@@ -1,5 +1,5 @@
 import type { CommandDraft } from '../domain/model/types';
-import categories from './appCatalog.json';
+import categories from './catalogCategories.json';
 
 /** The fields that the catalog fills in. */
 export type CommandTemplate = Omit<CommandDraft, 'pinned'>;
