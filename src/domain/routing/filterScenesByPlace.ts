@@ -1,5 +1,5 @@
 import type { Scene } from '../model/types';
-import { evaluatePlace, type Position } from './evaluateScene';
+import { createPlacePredicate, type Position } from './evaluateScene';
 import type { RoutingRules } from './resolveRoute';
 
 /** The scenes whose place condition holds at `position`. Null stands for away from every place. */
@@ -7,5 +7,5 @@ export function filterScenesByPlace(
   { scenes, places }: RoutingRules,
   position: Position | null,
 ): Scene[] {
-  return scenes.filter((scene) => evaluatePlace(scene, places, position).matchStatus === 'matches');
+  return scenes.filter(createPlacePredicate(places, position));
 }

@@ -14,6 +14,10 @@ export function findTopScheduledScene(
 ): Scene | null {
   let topScene: Scene | null = null;
   for (const scene of scenes) {
+    // Most scenes lose on priority alone, which is far cheaper to test than a schedule.
+    if (topScene !== null && scene.priority < topScene.priority) {
+      continue;
+    }
     if (
       evaluateSchedule(scene, localTime) === 'matches' &&
       (topScene === null || compareScenes(scene, topScene) < 0) &&

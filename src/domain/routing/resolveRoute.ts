@@ -1,5 +1,5 @@
 import type { Configuration, RouteReason, Settings } from '../model/types';
-import { evaluatePlace, type Position } from './evaluateScene';
+import { createPlacePredicate, type Position } from './evaluateScene';
 import { findTopScheduledScene } from './findTopScheduledScene';
 import type { LocalTime } from './getLocalTime';
 
@@ -22,7 +22,7 @@ export function resolveRoute(
   const bestMatch = findTopScheduledScene(
     scenes,
     localTime,
-    (scene) => evaluatePlace(scene, places, position).matchStatus === 'matches',
+    createPlacePredicate(places, position),
   );
   if (bestMatch) {
     return { reason: 'scene', sceneId: bestMatch.id, commandId: bestMatch.commandId };
