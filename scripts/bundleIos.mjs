@@ -52,7 +52,13 @@ function compileBytecode() {
   const hermescPath = HERMESC_PATHS[process.platform];
   if (!hermescPath) throw new Error(`Unsupported process.platform "${process.platform}"`);
   const executable = join(ROOT_DIRECTORY, 'node_modules/hermes-compiler/hermesc', hermescPath);
-  runCommand(executable, ['-emit-binary', '-O', '-w', '-out', BYTECODE_PATH, BUNDLE_PATH]);
+  const args = ['-emit-binary', '-O', '-w', '-out', BYTECODE_PATH, BUNDLE_PATH];
+  // The package's only Linux binary is for x86-64.
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    runCommand('qemu-x86_64', [executable, ...args]);
+  } else {
+    runCommand(executable, args);
+  }
 }
 
 function formatSize(sizeBytes) {
