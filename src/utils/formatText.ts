@@ -1,3 +1,7 @@
+import { isWithinLength, truncateToCodePoints } from '../domain/model/codePoints';
+
+const MAX_INLINE_NAME_LENGTH = 18;
+
 export function formatNumber(value: number): string {
   return value.toLocaleString('en-GB');
 }
@@ -25,4 +29,11 @@ export function capitalizeText(text: string): string {
 /** Joins the details that are present with a middle dot. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
+}
+
+/** Shortens a name that shares a line with others. */
+export function shortenName(name: string): string {
+  return isWithinLength(name, MAX_INLINE_NAME_LENGTH)
+    ? name
+    : `${truncateToCodePoints(name, MAX_INLINE_NAME_LENGTH - 1).trimEnd()}…`;
 }

@@ -12,7 +12,7 @@ import {
 import { selectRoutePreview } from '../../store/routing/previewSelectors';
 import { selectShadowedBySceneId } from '../../store/routing/timelineSelectors';
 import { describeDanglingReferences } from '../../utils/describeMatch';
-import { quoteName } from '../../utils/formatText';
+import { quoteName, shortenName } from '../../utils/formatText';
 
 // Each part subscribes on its own, so that a change to one scene re-renders no other row.
 
@@ -28,17 +28,11 @@ export function SceneTarget({ scene }: { scene: Scene }) {
   const place = useAppSelector((state) => selectPlaceById(state, scene.placeId));
   const command = useAppSelector((state) => selectCommandById(state, scene.commandId));
   const missingPlaceName = scene.danglingReferences?.includes('place') ? 'No place' : 'Anywhere';
-  const textProps = { variant: 'caption', color: 'textSecondary', numberOfLines: 1 } as const;
+  const target = `${shortenName(place?.name ?? missingPlaceName)} → ${shortenName(command?.title ?? 'No command')}`;
   return (
-    <View style={styles.target}>
-      <AppText {...textProps} style={styles.shrinkable}>
-        {place?.name ?? missingPlaceName}
-      </AppText>
-      <AppText {...textProps} style={styles.shrinkable}>
-        {`→ ${command?.title ?? 'No command'}`}
-      </AppText>
-      <AppText {...textProps}>{`· Priority ${scene.priority}`}</AppText>
-    </View>
+    <AppText variant="caption" color="textSecondary">
+      {`${target}\u00a0· Priority\u00a0${scene.priority}`}
+    </AppText>
   );
 }
 
@@ -63,7 +57,6 @@ export function SceneWarning({ scene }: { scene: Scene }) {
 }
 
 const styles = StyleSheet.create({
-  target: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
   shrinkable: { flexShrink: 1 },
   warning: { flexDirection: 'row', alignItems: 'center', marginTop: 3, gap: 5 },
 });
