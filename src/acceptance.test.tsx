@@ -46,7 +46,7 @@ async function launchApp() {
   store = await renderApp(services);
 }
 
-async function launchAndGo() {
+async function launchAppAndRunGo() {
   await launchApp();
   await pressButton('Go');
 }
@@ -77,7 +77,7 @@ test('2. a pinned command opens its app', async () => {
 describe('3. Go while a scene matches', () => {
   beforeEach(() => {
     prepareServices();
-    return launchAndGo();
+    return launchAppAndRunGo();
   });
 
   test('opens its target', () => {
@@ -92,7 +92,7 @@ describe('3. Go while a scene matches', () => {
 describe('4. Go while no scene matches', () => {
   beforeEach(() => {
     prepareServices({ settings: { defaultCommandId: commandB.id } }, SATURDAY_0900);
-    return launchAndGo();
+    return launchAppAndRunGo();
   });
 
   test('opens the default', () => {
@@ -106,7 +106,7 @@ describe('4. Go while no scene matches', () => {
 
 test('5. the higher priority of two matching scenes wins', async () => {
   prepareServices({ scenes: [sceneX, buildScene({ commandId: commandB.id, priority: 50 })] });
-  await launchAndGo();
+  await launchAppAndRunGo();
   expect(services.urlOpener.openedUrls).toEqual(['spotify://']);
 });
 
@@ -131,7 +131,7 @@ describe('7. Go with location permission denied', () => {
       scenes: [sceneX, buildScene({ commandId: commandB.id, placeId: place.id })],
     });
     services.locationProvider.permission = 'denied';
-    return launchAndGo();
+    return launchAppAndRunGo();
   });
 
   test('skips the place-bound scene', () => {

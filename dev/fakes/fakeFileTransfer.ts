@@ -14,7 +14,7 @@ export interface FakeFile {
   readError?: 'encoding' | 'failed';
 }
 
-export class FakePickedFile implements PickedFile {
+class FakePickedFile implements PickedFile {
   readonly name: string;
   readonly sizeBytes: number;
   wasRead = false;

@@ -6,6 +6,8 @@ export class FakeStorage implements KeyValueStorage {
   entries: Record<string, string>;
   shouldFailReads = false;
   shouldFailWrites = false;
+  /** Writes fail once this many more have succeeded, as when the disk fills up. */
+  remainingWriteCount = Infinity;
   readonly readBarrier = new Barrier();
   readonly writeBarrier = new Barrier();
   /** The argument of every `setMany` call, including failed and pending ones. */
@@ -29,6 +31,10 @@ export class FakeStorage implements KeyValueStorage {
     if (this.shouldFailWrites) {
       throw new Error('setMany failed: shouldFailWrites is true');
     }
+    if (this.remainingWriteCount === 0) {
+      throw new Error('setMany failed: remainingWriteCount is 0');
+    }
+    this.remainingWriteCount -= 1;
     this.entries = { ...this.entries, ...entries };
   }
 }

@@ -89,7 +89,7 @@ export type PreviewOptions = v.InferOutput<typeof optionsSchema>;
 /** Applied to one launch, then removed from the address. */
 export type LaunchParameters = Omit<v.InferOutput<typeof parametersSchema>, keyof PreviewOptions>;
 
-export const DEFAULT_OPTIONS: PreviewOptions = v.parse(optionsSchema, {});
+const DEFAULT_OPTIONS: PreviewOptions = v.parse(optionsSchema, {});
 
 export function parseQuery(query: string): PreviewOptions & LaunchParameters {
   const result = v.safeParse(parametersSchema, Object.fromEntries(new URLSearchParams(query)));

@@ -1,3 +1,4 @@
+import { flushSync } from 'react-dom';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { Emitter } from '../fakes/emitter';
 import { FakeAppLifecycle } from '../fakes/fakeAppLifecycle';
@@ -68,7 +69,8 @@ export class PreviewController {
     const isSuspended = names.some((name) => BACKGROUND_OPTION_NAMES.includes(name));
     this.storeOptions({ ...this.options, ...changes });
     if (isSuspended) {
-      appLifecycle.setState('background');
+      // React must render the background state, or it would see no change to react to.
+      flushSync(() => appLifecycle.setState('background'));
     }
     applyOptions(this.services, this.options, names);
     if (isSuspended) {

@@ -88,9 +88,16 @@ const USER_OPERATIONS = {
   },
 };
 
-function injectFaults({ storage, locationProvider, cloudBackup }, faults) {
-  storage.shouldFailWrites = faults.write;
-  storage.shouldFailReads = faults.read;
+/** A fault that `faults` does not name is cleared. */
+export function injectFaults({ storage, locationProvider, cloudBackup }, faults) {
+  storage.shouldFailWrites = Boolean(faults.write);
+  storage.remainingWriteCount = faults.secondWrite ? 1 : Infinity;
+  storage.shouldFailReads = Boolean(faults.read);
+  if (faults.slowWrite) {
+    storage.writeBarrier.pause();
+  } else {
+    storage.writeBarrier.resume();
+  }
   locationProvider.permission = faults.permission ? 'denied' : 'granted';
   locationProvider.position = faults.fix ? null : buildFix();
   cloudBackup.isSignedIn = !faults.cloudAccount;
@@ -107,6 +114,8 @@ export const stepsArbitrary = fc.array(
     fileConfiguration: configurationArbitrary,
     faults: fc.record({
       write: faultArbitrary,
+      secondWrite: faultArbitrary,
+      slowWrite: faultArbitrary,
       read: faultArbitrary,
       permission: faultArbitrary,
       fix: faultArbitrary,

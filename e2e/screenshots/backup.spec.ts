@@ -55,7 +55,7 @@ async function reviewReplacement(page: Page, backup: object) {
   await page.getByRole('radio', { name: 'Replace' }).click();
 }
 
-async function backUp(page: Page, expectedText: string) {
+async function runCloudBackup(page: Page, expectedText: string) {
   await openBackupSection(page);
   await clickButton(page, 'Back up to iCloud now');
   await page.getByText(expectedText).first().waitFor();
@@ -123,7 +123,9 @@ for (const [name, icloudState, expectedText] of [
   ['unavailable', 'unavailable', 'iCloud unavailable'],
   ['full', 'storageFull', 'iCloud storage is full'],
 ] as const) {
-  captureScreen(`backup-icloud-${name}`, { icloudState }, (page) => backUp(page, expectedText));
+  captureScreen(`backup-icloud-${name}`, { icloudState }, (page) =>
+    runCloudBackup(page, expectedText),
+  );
 }
 
 for (const [name, icloudState] of [
@@ -162,7 +164,7 @@ captureScreen('backup-restore-none', {}, async (page) => {
 });
 
 captureScreen('backup-restore-list', { icloudBackups: 'otherDevice' }, async (page) => {
-  await backUp(page, 'Last backup');
+  await runCloudBackup(page, 'Last backup');
   await clickButton(page, 'Restore from iCloud');
   await page.getByText('Backed up to iCloud').waitFor({ state: 'hidden' });
 });

@@ -46,7 +46,7 @@ function openScenes(page) {
   return openTab(page, 'Scenes');
 }
 
-async function clickThrough(page, ...buttonNames) {
+async function clickButtons(page, ...buttonNames) {
   await openScenes(page);
   for (const name of buttonNames) {
     await getButton(page, name).first().click();
@@ -54,7 +54,7 @@ async function clickThrough(page, ...buttonNames) {
 }
 
 function openPicker(page) {
-  return clickThrough(page, /^Morning commute/, /^Home/);
+  return clickButtons(page, /^Morning commute/, /^Home/);
 }
 
 async function searchPlace(page, text, expectedText) {
@@ -78,17 +78,17 @@ captureScreen('scenes-swiped', { locationPermission: 'denied' }, async (page) =>
   await swipeLeft(getButton(page, /^Workout/), 150);
 });
 
-captureScreen('scene-editor', {}, (page) => clickThrough(page, /^Morning commute/, 'Test now'));
-captureScreen('scene-editor-errors', {}, (page) => clickThrough(page, 'Add scene', 'Save'));
+captureScreen('scene-editor', {}, (page) => clickButtons(page, /^Morning commute/, 'Test now'));
+captureScreen('scene-editor-errors', {}, (page) => clickButtons(page, 'Add scene', 'Save'));
 captureScreen('scene-editor-dangling', EDGE_CASES, (page) =>
-  clickThrough(page, /^School run/, 'Test now'),
+  clickButtons(page, /^School run/, 'Test now'),
 );
 captureScreen('scene-editor-outranked', EDGE_CASES, async (page) => {
-  await clickThrough(page, /^Breakfast/, 'Test now');
+  await clickButtons(page, /^Breakfast/, 'Test now');
   await getButton(page, 'Delete scene').scrollIntoViewIfNeeded();
 });
 captureScreen('scene-editor-long-names', { dataset: 'longNames', clockFormat: '12h' }, (page) =>
-  clickThrough(page, /Priority 80/, 'Test now'),
+  clickButtons(page, /Priority 80/, 'Test now'),
 );
 
 captureScreen('place-picker', {}, openPicker);
@@ -111,12 +111,12 @@ captureScreen('place-picker-offline', { networkState: 'offline' }, (page) =>
   searchPlace(page, 'Gym', 'long-press to pick'),
 );
 
-captureScreen('week', EDGE_CASES, (page) => clickThrough(page, /See week/));
+captureScreen('week', EDGE_CASES, (page) => clickButtons(page, /See week/));
 captureScreen('week-large', { dataset: 'large', clockFormat: '12h' }, (page) =>
-  clickThrough(page, /See week/),
+  clickButtons(page, /See week/),
 );
 captureScreen('week-day-list', EDGE_CASES, async (page) => {
-  await clickThrough(page, /See week/, /^Thursday 10:00–10:15/);
+  await clickButtons(page, /See week/, /^Thursday 10:00–10:15/);
   await page.getByTestId('day-segments').scrollIntoViewIfNeeded();
 });
 

@@ -33,7 +33,7 @@ export async function sendLink(page: Page, url: string): Promise<void> {
 }
 
 /** Oldest first. */
-export function getOpenedUrls(page: Page): Promise<string[]> {
+function getOpenedUrls(page: Page): Promise<string[]> {
   return page.evaluate(() => window.preview.services.urlOpener.openedUrls);
 }
 

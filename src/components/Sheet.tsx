@@ -53,7 +53,7 @@ export function SheetFrame({ children }: { children: ReactNode }) {
   // The write-failure banner reduces `top`, but a native modal covers the banner.
   const statusBarHeight = Math.max(top, initialWindowMetrics?.insets.top ?? 0);
 
-  // Another screen can open during the closing animation. Left behind, this one would take every touch.
+  // Another screen can open during the closing animation. If not popped, this one intercepts all touches.
   useEffect(() => {
     if (isClosed && isFocused) {
       navigation.goBack();

@@ -24,6 +24,9 @@ export interface Services {
   haptics: Haptics;
   /** Returns a lower-case version 4 UUID. */
   createId: () => string;
-  /** Differs between iPhones, also when iOS has copied the app's storage from one to the other. */
+  /**
+   * Differs between iPhones, also when iOS has copied the app's storage from one to the other.
+   * Throws before the first unlock after a restart.
+   */
   getDeviceId: () => string;
 }

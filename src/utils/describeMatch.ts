@@ -1,3 +1,4 @@
+import { LOCATION_UNAVAILABLE_NOTE } from '../constants/messages';
 import type { DanglingReference, Place } from '../domain/model/types';
 import type { RankingRule } from '../domain/routing/compareScenes';
 import type { SceneExplanation } from '../domain/routing/explainScenes';
@@ -45,6 +46,6 @@ export function describeMatch(
     case 'tooFar':
       return `${distance}, needs ${formatNumber(scene.radiusM)}\u00a0m`;
     case 'locationUnavailable':
-      return `Needs ${placeName}: location unavailable`;
+      return `Needs ${placeName}: ${LOCATION_UNAVAILABLE_NOTE}`;
   }
 }

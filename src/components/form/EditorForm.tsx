@@ -69,8 +69,9 @@ export function EditorForm<Values extends object>({
       {() => (
         <>
           <DirtyObserver initialValues={initialValues} onChange={discardGuard.setIsDirty} />
-          <PickedValuesWriter pickedValues={pickedValues} />
           {children}
+          {/* Last, because a field resets to its initial value when it registers. */}
+          <PickedValuesWriter pickedValues={pickedValues} />
         </>
       )}
     </Form>

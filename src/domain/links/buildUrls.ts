@@ -1,7 +1,7 @@
 import type { Coordinate } from '../geo/coordinate';
 
 /** Values of Apple Maps' `dirflg` parameter. */
-export const TRAVEL_MODES = { Transit: 'r', Driving: 'd', Walking: 'w' } as const;
+const TRAVEL_MODES = { Transit: 'r', Driving: 'd', Walking: 'w' } as const;
 export type TravelMode = keyof typeof TRAVEL_MODES;
 
 function formatMapCoordinate({ lat, lon }: Coordinate): string {

@@ -29,7 +29,7 @@ const WEB_SCHEMES = ['http', 'https'];
 const INVALID_CHARACTER_PATTERN = /[\u0000-\u001f\u007f-\u009f\u2028\u2029\ud800-\udfff]/u;
 
 /** Zero-width spaces and direction marks, which copying from a web page or a message adds. */
-const SURROUNDING_BLANK_PATTERN =
+const SURROUNDING_WHITESPACE_PATTERN =
   /^[\s\u200b\u200e\u200f\u202a-\u202e\u2060]+|[\s\u200b\u200e\u200f\u202a-\u202e\u2060]+$/g;
 
 /** `example.com`, optionally with a port, path, query or fragment. */
@@ -42,6 +42,10 @@ const WEB_AUTHORITY_PATTERN = /^([^@]*@)?([^\s:@[\]]+|\[[\da-f:.]+\])(:\d*)?$/i;
 const ILLEGAL_TEXT_PATTERN = /%(?![\da-fA-F]{2})|[^\w\-.~!$&'()*+,;=:@/?%]+/g;
 
 const IPV6_AUTHORITY_PATTERN = /^\[[\da-f:.]+\](:\d*)?$/i;
+
+export function trimUrl(text: string): string {
+  return text.trim().replace(SURROUNDING_WHITESPACE_PATTERN, '');
+}
 
 function encodeIllegalText(text: string): string {
   return text.replace(ILLEGAL_TEXT_PATTERN, encodeURIComponent);
@@ -71,7 +75,7 @@ export function parseCommandUrl(text: string): CommandUrlResult {
   if (text.trim().length > MAX_URL_LENGTH) {
     return createFailure('tooLong');
   }
-  const trimmedText = text.trim().replace(SURROUNDING_BLANK_PATTERN, '');
+  const trimmedText = trimUrl(text);
   if (trimmedText === '') {
     return createFailure('empty');
   }

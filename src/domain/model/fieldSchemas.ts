@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import tinycolor from 'tinycolor2';
-import { parseCommandUrl } from '../links/parseCommandUrl';
+import { parseCommandUrl, trimUrl } from '../links/parseCommandUrl';
 import { isWithinLength } from './codePoints';
 import { toTimestamp } from './timestamps';
 
@@ -37,13 +37,13 @@ export const colorSchema = v.pipe(
 
 export const commandUrlSchema = v.pipe(
   v.string('Enter a link.'),
-  v.trim(),
   v.rawCheck(({ dataset, addIssue }) => {
     const result = dataset.typed ? parseCommandUrl(dataset.value) : null;
     if (result?.ok === false) {
       addIssue({ message: result.error.message });
     }
   }),
+  v.transform(trimUrl),
 );
 
 export function createTextSchema(maxLength: number, typeMessage = 'Use text.') {

@@ -40,6 +40,12 @@ test.each([
   expect(getInvalidFields(sceneSchema, buildScene(overrides))).toEqual(expectedFields);
 });
 
+test('a link is stored without a pasted zero-width space', () => {
+  expect(parse(commandSchema, buildCommand({ url: ' \u200bslack://open' })).url).toBe(
+    'slack://open',
+  );
+});
+
 test('a scene draft requires a command', () => {
   expect(getInvalidFields(sceneDraftSchema, buildScene({ commandId: null }))).toEqual([
     'commandId',

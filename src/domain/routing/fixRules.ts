@@ -33,7 +33,7 @@ export function isFixSufficient(fix: LocationFix, isPrecise: boolean): boolean {
 }
 
 /** Whether a user who asked for a better position has one. */
-export function isFixRefined(fix: LocationFix, isPrecise: boolean, nowMs: number): boolean {
+export function isFixHighAccuracy(fix: LocationFix, isPrecise: boolean, nowMs: number): boolean {
   return !isPrecise || (isFixCurrent(fix, nowMs) && !isAccuracyLow(fix.accuracyM));
 }
 

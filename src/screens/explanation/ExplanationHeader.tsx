@@ -49,7 +49,7 @@ function PendingLocationNotice() {
           label="Locate me"
           isCompact
           isBusy={isLocating}
-          onPress={() => void dispatch(requestFix({ mayPrompt: true, mode: 'reuse' }))}
+          onPress={() => void dispatch(requestFix({ mayPrompt: true, mode: 'cached' }))}
         />
       }
       style={styles.notice}

@@ -22,12 +22,12 @@ export function LastRoutePill() {
   if (summary === null) {
     return null;
   }
-  const { lastRoute, subject, predicate, locationNote, hasFailed } = summary;
+  const { lastRoute, sourceText, outcomeText, locationNote, hasFailed } = summary;
   const time = formatTimeOrDay(lastRoute.at, nowMs);
 
   return (
     <SpringPressable
-      aria-label={`Last result: ${joinDetails(`${subject} ${predicate}`, time, locationNote)}`}
+      aria-label={`Last result: ${joinDetails(`${sourceText} ${outcomeText}`, time, locationNote)}`}
       hitSlop={6}
       onPress={() => navigation.navigate('LastRoute')}
       style={styles.pill}
@@ -40,10 +40,10 @@ export function LastRoutePill() {
       <View style={styles.shrinkable}>
         <View style={styles.line}>
           <AppText {...TEXT_PROPS} style={styles.shrinkable}>
-            {subject}
+            {sourceText}
           </AppText>
-          <AppText {...TEXT_PROPS} style={styles.predicate}>
-            {predicate}
+          <AppText {...TEXT_PROPS} style={styles.outcome}>
+            {outcomeText}
           </AppText>
           <AppText {...TEXT_PROPS} numberOfLines={undefined} style={styles.time}>
             {`· ${time}`}
@@ -77,7 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   line: { flexDirection: 'row', gap: 3 },
   shrinkable: { flexShrink: 1 },
-  // A long scene name gives way first, so that the outcome stays readable.
-  predicate: { flexShrink: 0, maxWidth: 170 },
+  // A long scene name is truncated first, so that the outcome stays readable.
+  outcome: { flexShrink: 0, maxWidth: 170 },
   time: { flexShrink: 0 },
 }));

@@ -6,7 +6,11 @@ import { ListRow, ROW_TILE_SIZE } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SceneTile } from '../../components/SceneTile';
 import { Sheet } from '../../components/Sheet';
-import { NOT_INSTALLED_MESSAGE, NO_ROUTE_MESSAGE } from '../../constants/messages';
+import {
+  LOCATION_UNAVAILABLE_NOTE,
+  NOT_INSTALLED_MESSAGE,
+  NO_ROUTE_MESSAGE,
+} from '../../constants/messages';
 import type { LocationStatus, OpenStatus, RouteReason } from '../../domain/model/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -29,7 +33,7 @@ const OPEN_STATUS_TEXTS: Record<OpenStatus, string> = {
 };
 
 const LOCATION_MESSAGES: Partial<Record<LocationStatus, string>> = {
-  unavailable: 'Scenes with a place were skipped: location unavailable.',
+  unavailable: `Scenes with a place were skipped: ${LOCATION_UNAVAILABLE_NOTE}.`,
   imprecise: 'Precise Location was off, so scenes with a place may have been missed.',
 };
 

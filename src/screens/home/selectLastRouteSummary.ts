@@ -15,8 +15,8 @@ export interface LastRouteSummary {
   scene: Scene | undefined;
   command: Command | undefined;
   /** Read together: "Morning commute" "opened Citymapper". */
-  subject: string;
-  predicate: string;
+  sourceText: string;
+  outcomeText: string;
   locationNote: string | undefined;
   hasFailed: boolean;
 }
@@ -35,12 +35,15 @@ const OUTCOME_VERBS: Record<OpenStatus, string> = {
 
 function getHeadline(lastRoute: LastRoute, scene?: Scene, command?: Command) {
   if (lastRoute.reason === 'none') {
-    return { subject: 'No scene', predicate: 'matched' };
+    return { sourceText: 'No scene', outcomeText: 'matched' };
   }
-  const subject =
+  const sourceText =
     lastRoute.reason === 'default' ? 'Your default' : (scene?.name ?? 'A deleted scene');
   const target = command?.title ?? 'a deleted command';
-  return { subject, predicate: `${OUTCOME_VERBS[lastRoute.openStatus ?? 'pending']} ${target}` };
+  return {
+    sourceText,
+    outcomeText: `${OUTCOME_VERBS[lastRoute.openStatus ?? 'pending']} ${target}`,
+  };
 }
 
 export const selectLastRouteSummary = createSelector(

@@ -2,10 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { selectIsAppActive } from '../../store/device/deviceSlice';
 import { selectPermission } from '../../store/location/locationSlice';
 import { requestFix } from '../../store/location/locationThunks';
-import { selectIsLinkPending } from '../../store/routing/routingSlice';
+import { selectIsAppInUse } from '../../store/routing/previewSelectors';
 import { NoFixCard } from './NoFixCard';
 import { PermissionCard } from './PermissionCard';
 import { PositionCard } from './PositionCard';
@@ -24,16 +23,13 @@ function CardContent({ isVisible }: { isVisible: boolean }) {
 export function LocationCard() {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  // While a link opens its target the user is only passing through: no GPS, geocoder or map.
-  const isAppInUse = useAppSelector(
-    (state) => selectIsAppActive(state) && !selectIsLinkPending(state),
-  );
+  const isAppInUse = useAppSelector(selectIsAppInUse);
   const isVisible = isFocused && isAppInUse;
   useFixAddress(isVisible);
 
   useEffect(() => {
     if (isVisible) {
-      void dispatch(requestFix({ mayPrompt: false, mode: 'renew' }));
+      void dispatch(requestFix({ mayPrompt: false, mode: 'uncached' }));
     }
   }, [dispatch, isVisible]);
 

@@ -12,17 +12,17 @@ export function PermissionCard({ permission }: { permission: MissingPermission }
   const dispatch = useAppDispatch();
   const openSystemSettings = useOpenSystemSettings();
   const { title, message } = PERMISSION_TEXTS[permission];
-  const canAsk = permission === 'undetermined';
+  const canPrompt = permission === 'undetermined';
 
-  function askPermission() {
-    void dispatch(requestFix({ mayPrompt: true, mode: 'renew' }));
+  function requestPermission() {
+    void dispatch(requestFix({ mayPrompt: true, mode: 'uncached' }));
   }
 
   return (
     <Card isPadded style={styles.card}>
       <IconDisc
-        icon={canAsk ? 'crosshairs-gps' : 'map-marker-off-outline'}
-        tone={canAsk ? 'accent' : 'warning'}
+        icon={canPrompt ? 'crosshairs-gps' : 'map-marker-off-outline'}
+        tone={canPrompt ? 'accent' : 'warning'}
       />
       <View accessible style={styles.text}>
         <AppText weight="semiBold">{title}</AppText>
@@ -31,11 +31,11 @@ export function PermissionCard({ permission }: { permission: MissingPermission }
         </AppText>
       </View>
       <Button
-        label={canAsk ? 'Continue' : 'Settings'}
-        accessibilityLabel={canAsk ? 'Continue' : 'Open iPhone Settings'}
+        label={canPrompt ? 'Continue' : 'Settings'}
+        accessibilityLabel={canPrompt ? 'Continue' : 'Open iPhone Settings'}
         variant="secondary"
         isCompact
-        onPress={canAsk ? askPermission : openSystemSettings}
+        onPress={canPrompt ? requestPermission : openSystemSettings}
       />
     </Card>
   );

@@ -42,7 +42,7 @@ function getAddressLines(
     return { address: null, title: 'No address here', subtitle: 'Go uses the coordinates' };
   }
   const { street, locality } = splitAddress(reply.value);
-  // An imprecise fix can be kilometres from the device, so its street says nothing.
+  // An imprecise fix can be kilometres from the device, so its street is unreliable.
   return isPrecise
     ? { address: reply.value, title: street, subtitle: locality }
     : { address: reply.value, title: `Near ${locality || street}`, subtitle: '' };
@@ -65,9 +65,10 @@ export const selectPositionSummary = createSelector(
     }
     const isStale = usableFix === null;
     const staleLabel = isLocating ? 'Updating…' : 'Out of date';
-    const warning = hasTimedOut
-      ? 'Couldn’t update. Try outdoors'
-      : getAccuracyAdvice(fix.accuracyM, isPrecise);
+    const warning =
+      hasTimedOut && isPrecise
+        ? 'Couldn’t update. Try outdoors'
+        : getAccuracyAdvice(fix.accuracyM, isPrecise);
 
     function getNextStep(): PositionSummary['nextStep'] {
       if (!isPrecise) {

@@ -1,8 +1,8 @@
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { requestFix } from '../../store/location/locationThunks';
 
-/** Returns the function behind a control with which the user asks for a better position. */
+/** Returns a function that requests a high-accuracy fix without prompting. */
 export function useRefreshPosition() {
   const dispatch = useAppDispatch();
-  return () => dispatch(requestFix({ mayPrompt: false, mode: 'refine' }));
+  return () => dispatch(requestFix({ mayPrompt: false, mode: 'highAccuracy' }));
 }

@@ -7,7 +7,7 @@ import { selectRankedScenes } from '../../store/configuration/selectors';
 
 /**
  * The scenes in routing order. A toggle is an edit and can change a tie, which would move the row
- * from under the finger, so the order is renewed only when the focus or the scene count changes.
+ * during the toggle, so the order is renewed only when the focus or the scene count changes.
  */
 export function useListedScenes(): Scene[] {
   const rankedScenes = useAppSelector(selectRankedScenes);

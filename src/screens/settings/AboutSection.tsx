@@ -5,7 +5,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { APP_VERSION } from '../../constants/app';
 
 const PRIVACY_STATEMENT =
-  'Cuehop has no account, analytics or server of its own. Your setup stays on this iPhone unless you export it or back it up to your iCloud. Maps, addresses and place searches come from Apple Maps, which receives the search text and coordinates.';
+  'Cuehop has no account, analytics or server of its own. Your setup stays on this iPhone and in its device backups, unless you export it or back it up to your iCloud. Maps, addresses and place searches come from Apple Maps, which receives the search text and coordinates.';
 
 export function AboutSection() {
   return (

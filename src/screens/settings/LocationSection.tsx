@@ -30,21 +30,21 @@ function PermissionRow() {
   const permission = useAppSelector(selectPermission) ?? 'undetermined';
   const isPrecise = useAppSelector(selectIsPrecise);
   // The Settings app lists no location choice until the app has asked once.
-  const canAsk = permission === 'undetermined';
+  const canPrompt = permission === 'undetermined';
   return (
     <ListRow
       icon="crosshairs-gps"
       title="Permission"
       subtitle={isPrecise ? undefined : IMPRECISE_LOCATION_NOTE}
       subtitleColor="warningText"
-      accessibilityHint={canAsk ? 'Asks for permission' : 'Opens iPhone Settings'}
+      accessibilityHint={canPrompt ? 'Asks for permission' : 'Opens iPhone Settings'}
       trailing={
         <>
           <Badge {...PERMISSION_BADGES[permission]} />
-          <Icon name={canAsk ? 'chevron-right' : 'open-in-new'} size={canAsk ? 20 : 18} />
+          <Icon name={canPrompt ? 'chevron-right' : 'open-in-new'} size={canPrompt ? 20 : 18} />
         </>
       }
-      onPress={canAsk ? () => void dispatch(promptIfUndetermined()) : openSystemSettings}
+      onPress={canPrompt ? () => void dispatch(promptIfUndetermined()) : openSystemSettings}
     />
   );
 }

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { processColor } from 'react-native';
 import { LinearGradient } from './LinearGradient';
 
-test('draws the colours from top to bottom and takes no touches', () => {
+test('draws the colours from top to bottom', () => {
   render(<LinearGradient colors={['#2ed373', '#0a0b0b']} locations={[0, 0.4]} />);
 
   expect(screen.root.props).toMatchObject({
@@ -10,6 +10,11 @@ test('draws the colours from top to bottom and takes no touches', () => {
     locations: [0, 0.4],
     startPoint: { x: 0.5, y: 0 },
     endPoint: { x: 0.5, y: 1 },
-    pointerEvents: 'none',
   });
+});
+
+test('takes no touches', () => {
+  render(<LinearGradient colors={['#2ed373', '#0a0b0b']} />);
+
+  expect(screen.root).toHaveProp('pointerEvents', 'none');
 });

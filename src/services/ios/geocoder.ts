@@ -6,7 +6,7 @@ const UNBIASED_REGION = { center: { lat: 0, lon: 0 }, spanM: 0 };
 function formatStreet({ name, streetNumber, street }: Placemark): string {
   // The name of an address has the local order of number and street, as in "Torstraße 5".
   const isAddressName = street !== '' && name.includes(street) && name.includes(streetNumber);
-  // A comma separates the parts of an address, so "Calle Mayor, 5" must lose its own.
+  // A comma separates the parts of an address, so it is removed from "Calle Mayor, 5".
   return isAddressName ? name.replaceAll(',', '') : `${streetNumber} ${street}`.trim();
 }
 

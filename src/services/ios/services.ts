@@ -6,9 +6,9 @@ import { createId } from './createId';
 import { clipboard, dialogs, haptics } from './feedback';
 import { fileTransfer } from './fileTransfer';
 import { geocoder } from './geocoder';
+import { getDeviceId } from './getDeviceId';
 import { linkSource, urlOpener } from './linking';
 import { locationProvider } from './locationProvider';
-import { NativeCuehop } from './NativeCuehop';
 import { storage } from './storage';
 
 export const services: Services = {
@@ -25,5 +25,5 @@ export const services: Services = {
   clipboard,
   haptics,
   createId,
-  getDeviceId: () => NativeCuehop.getVendorId(),
+  getDeviceId,
 };

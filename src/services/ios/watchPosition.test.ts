@@ -22,12 +22,17 @@ afterEach(() => {
   watches.splice(0).forEach(({ unsubscribe }) => unsubscribe());
 });
 
-test('requests every accurate update and never prompts', () => {
+test('never prompts', () => {
   startWatch();
 
   expect(geolocationModule.setConfiguration).toHaveBeenCalledWith(
     expect.objectContaining({ skipPermissionRequests: true, authorizationLevel: 'whenInUse' }),
   );
+});
+
+test('requests every accurate update', () => {
+  startWatch();
+
   expect(geolocationModule.startObserving).toHaveBeenCalledWith({
     enableHighAccuracy: true,
     distanceFilter: 0,

@@ -35,13 +35,13 @@ describe.each([
     expect(services.cloudBackup.container.files.has(earlierFileName)).toBe(true);
   });
 
-  test('stores no installation id and keeps automatic backup on', async () => {
+  test.each([
+    ['no installation id', { installationId: null }],
+    ['automatic backup still on', { isAutomatic: true }],
+  ])('stores %s', async (_description, expectedSettings) => {
     const restartedStore = await startTestApp(services);
 
-    expect(await restartedStore.dispatch(loadCloudSettings())).toMatchObject({
-      installationId: null,
-      isAutomatic: true,
-    });
+    expect(await restartedStore.dispatch(loadCloudSettings())).toMatchObject(expectedSettings);
   });
 
   test('erases the earlier undo snapshot', async () => {

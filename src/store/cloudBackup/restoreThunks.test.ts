@@ -24,7 +24,7 @@ async function runUntilTimeout(thunk) {
   return result;
 }
 
-test('a download outlasts the error that its previous attempt left', async () => {
+test('a download continues after the error that its previous attempt left', async () => {
   const getFileStatus = cloud.getFileStatus.bind(cloud);
   cloud.getFileStatus = async (fileName) => {
     const status = await getFileStatus(fileName);
@@ -34,7 +34,7 @@ test('a download outlasts the error that its previous attempt left', async () =>
   expect((await runUntilTimeout(downloadBackup(FILE_NAME, signal))).ok).toBe(true);
 });
 
-test('a download outlasts a rejected status check', async () => {
+test('a download continues after a rejected status check', async () => {
   setTimeout(() => (cloud.failures = { getFileStatus: 'failed' }), 900);
   setTimeout(() => (cloud.failures = {}), 1100);
 
@@ -47,7 +47,7 @@ test('a download ends when iCloud becomes unavailable', async () => {
   expect((await runUntilTimeout(downloadBackup(FILE_NAME, signal))).failure).toBe('unavailable');
 });
 
-test('a search outlasts a rejected listing', async () => {
+test('a search continues after a rejected listing', async () => {
   jest
     .spyOn(cloud, 'listFileNames')
     .mockRejectedValueOnce(new CloudBackupError('failed', 'Rejected'));

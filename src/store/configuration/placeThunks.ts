@@ -3,7 +3,6 @@ import { findUsage, isUnused } from '../../domain/model/findUsage';
 import { hasChanges } from '../../domain/model/hasChanges';
 import { placeDraftSchema } from '../../domain/model/recordSchemas';
 import type { PlaceDraft } from '../../domain/model/types';
-import { findAddress } from '../location/geocode';
 import type { AppThunk } from '../types';
 import { placeSaved, recordDeleted } from './configurationSlice';
 import { createRecordMetadata, updateRecord } from './recordMetadata';
@@ -25,20 +24,6 @@ export function savePlace(draft: PlaceDraft, placeId?: string): AppThunk<string 
       dispatch(placeSaved({ id: metadata.id, ...fields, createdAt: metadata.createdAt }));
     }
     return metadata?.id ?? null;
-  };
-}
-
-/** For a place saved before the geocoder answered, or while it was unreachable. */
-export function fillMissingAddress(placeId: string | null): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { geocoder }) => {
-    const place = selectPlaceById(getState(), placeId);
-    if (place?.address !== null) {
-      return;
-    }
-    const reply = await findAddress(geocoder, place);
-    if (!reply.isOffline && selectPlaceById(getState(), placeId) === place) {
-      dispatch(savePlace({ ...place, address: reply.value }, place.id));
-    }
   };
 }
 

@@ -4,31 +4,31 @@ import type { AppLifecycle } from '../../services/appLifecycle';
 const ACTIVATION_TIMEOUT_MS = 10_000;
 
 export interface ForegroundGuard {
-  /** Resolves when the task is dropped. Race it against a wait that may never end. */
-  dropped: Promise<null>;
-  /** Resolves true once the app is active, false if the task is dropped. */
+  /** Resolves when the task is cancelled. Race it against a wait that may never end. */
+  cancellation: Promise<null>;
+  /** Resolves true once the app is active, false if the task is cancelled. */
   waitUntilActive(): Promise<boolean>;
-  /** Drops the task and releases the subscription. Call it when the task ends, too. */
-  drop(): void;
+  /** Cancels the task and releases the subscription. Call it when the task ends, too. */
+  cancel(): void;
 }
 
 /**
- * Tracks one task, which is dropped once the app has gone from active to the background.
+ * Tracks one task, which is cancelled once the app has gone from active to the background.
  * A link can arrive before the app is active, and the permission prompt makes the app inactive.
  */
 export function createForegroundGuard(appLifecycle: AppLifecycle): ForegroundGuard {
   let hasBeenActive = appLifecycle.getState() === 'active';
-  let isDropped = false;
+  let isCancelled = false;
   let resolveWait: ((isActive: boolean) => void) | undefined;
-  let resolveDropped: ((value: null) => void) | undefined;
+  let resolveCancellation: ((value: null) => void) | undefined;
   let activationTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function drop() {
-    isDropped = true;
+  function cancel() {
+    isCancelled = true;
     clearTimeout(activationTimer);
     unsubscribe();
     resolveWait?.(false);
-    resolveDropped?.(null);
+    resolveCancellation?.(null);
   }
 
   const unsubscribe = appLifecycle.subscribe((appState) => {
@@ -37,23 +37,23 @@ export function createForegroundGuard(appLifecycle: AppLifecycle): ForegroundGua
       clearTimeout(activationTimer);
       resolveWait?.(true);
     } else if (appState === 'background' && hasBeenActive) {
-      drop();
+      cancel();
     }
   });
 
   return {
-    dropped: new Promise((resolve) => {
-      resolveDropped = resolve;
+    cancellation: new Promise((resolve) => {
+      resolveCancellation = resolve;
     }),
     waitUntilActive: () =>
       new Promise((resolve) => {
-        if (isDropped || appLifecycle.getState() === 'active') {
-          resolve(!isDropped);
+        if (isCancelled || appLifecycle.getState() === 'active') {
+          resolve(!isCancelled);
           return;
         }
         resolveWait = resolve;
-        activationTimer = setTimeout(drop, ACTIVATION_TIMEOUT_MS);
+        activationTimer = setTimeout(cancel, ACTIVATION_TIMEOUT_MS);
       }),
-    drop,
+    cancel,
   };
 }

@@ -15,7 +15,7 @@ beforeEach(async () => {
 /** Starts a request and returns an object whose `fix` is set once the request settles. */
 async function startRequest(options = {}) {
   const request = {};
-  store.dispatch(requestFix({ mayPrompt: true, mode: 'reuse', ...options })).then((fix) => {
+  store.dispatch(requestFix({ mayPrompt: true, mode: 'cached', ...options })).then((fix) => {
     request.fix = fix;
   });
   await advanceTimers();
@@ -148,18 +148,18 @@ test('an unanswered prompt ends the request when the app goes to the background'
   expect(request.fix).toBeNull();
 });
 
-describe('in the mode "refine"', () => {
+describe('in the mode "highAccuracy"', () => {
   test.each([
     ['replayed', { ageMs: 110_000, accuracyM: 10 }],
-    ['amber', { ageMs: 0, accuracyM: 165 }],
+    ['low-accuracy', { ageMs: 0, accuracyM: 165 }],
   ])('a %s fix does not end the request', async (_name, { ageMs, accuracyM }) => {
-    const request = await startRequest({ mode: 'refine' });
+    const request = await startRequest({ mode: 'highAccuracy' });
     await emitFixes({ accuracyM, timestamp: services.clock.getNowMs() - ageMs }, { accuracyM: 30 });
     expect(request.fix.accuracyM).toBe(30);
   });
 
-  test('a current fix beats a more accurate replayed one at the deadline', async () => {
-    const request = await startRequest({ mode: 'refine' });
+  test('a current fix is preferred to a more accurate replayed one at the deadline', async () => {
+    const request = await startRequest({ mode: 'highAccuracy' });
     await emitFixes(
       { accuracyM: 10, timestamp: services.clock.getNowMs() - 110_000 },
       { accuracyM: 150 },
@@ -169,7 +169,7 @@ describe('in the mode "refine"', () => {
   });
 
   test('routing that joins the watch takes the fix that it declined', async () => {
-    await startRequest({ mode: 'refine' });
+    await startRequest({ mode: 'highAccuracy' });
     await emitFixes({ accuracyM: 150 });
     expect((await startRequest()).fix.accuracyM).toBe(150);
   });

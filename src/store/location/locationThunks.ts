@@ -2,7 +2,7 @@ import type { LocationFix } from '../../domain/model/types';
 import {
   findMostAccurateFix,
   isFixCurrent,
-  isFixRefined,
+  isFixHighAccuracy,
   isFixSufficient,
   isFixUsable,
 } from '../../domain/routing/fixRules';
@@ -42,9 +42,9 @@ export function promptIfUndetermined(): AppThunk<Promise<void>> {
     const guard = createForegroundGuard(appLifecycle);
     if (await guard.waitUntilActive()) {
       const answer = dispatch(storeAuthorization(locationProvider.requestAuthorization()));
-      await Promise.race([answer, guard.dropped]);
+      await Promise.race([answer, guard.cancellation]);
     }
-    guard.drop();
+    guard.cancel();
   };
 }
 
@@ -52,11 +52,11 @@ interface FixOptions {
   /** Whether to show the permission prompt when the user has not been asked yet. */
   mayPrompt: boolean;
   /**
-   * `reuse`: routing's rule, under which the latest fix counts while it is usable.
-   * `renew`: the same rule without the latest fix.
-   * `refine`: the user asked, so it waits for a fix that is current and not amber.
+   * `cached`: routing's rule, under which the latest fix counts while it is usable.
+   * `uncached`: the same rule without the latest fix.
+   * `highAccuracy`: the user asked, so it waits for a fix that is current and accurate to 100 m.
    */
-  mode: 'reuse' | 'renew' | 'refine';
+  mode: 'cached' | 'uncached' | 'highAccuracy';
 }
 
 function waitForFix(
@@ -66,13 +66,14 @@ function waitForFix(
   return async (_dispatch, getState, { clock, fixSource }) => {
     const isPrecise = selectIsPrecise(getState());
     const newFixes = await fixSource.collectFixes((fix) =>
-      mode === 'refine'
-        ? isFixRefined(fix, isPrecise, clock.getNowMs())
+      mode === 'highAccuracy'
+        ? isFixHighAccuracy(fix, isPrecise, clock.getNowMs())
         : isFixSufficient(fix, isPrecise),
     );
     const nowMs = clock.getNowMs();
     const fixes = cachedFix && isFixUsable(cachedFix, nowMs) ? [cachedFix, ...newFixes] : newFixes;
-    const preferredFixes = mode === 'refine' ? fixes.filter((fix) => isFixCurrent(fix, nowMs)) : [];
+    const preferredFixes =
+      mode === 'highAccuracy' ? fixes.filter((fix) => isFixCurrent(fix, nowMs)) : [];
     return findMostAccurateFix(preferredFixes) ?? findMostAccurateFix(fixes);
   };
 }
@@ -82,7 +83,7 @@ export function requestFix({ mayPrompt, mode }: FixOptions): AppThunk<Promise<Lo
   return async (dispatch, getState, { clock }) => {
     function getCachedFix() {
       const fix = selectLatestFix(getState());
-      return mode === 'reuse' && fix && isFixUsable(fix, clock.getNowMs()) ? fix : null;
+      return mode === 'cached' && fix && isFixUsable(fix, clock.getNowMs()) ? fix : null;
     }
 
     const cachedFix = getCachedFix();

@@ -67,14 +67,16 @@ describe('with stored data', () => {
     expect(await getConfigurationAfterRestart(services)).toEqual(store.getState().configuration);
   });
 
-  test('a replacement keeps a lastBackupAt that was set during its write', async () => {
-    const lastBackupAt = '2027-01-12T08:00:00.000Z';
+  test('a replacement keeps an edit that was made during its write', async () => {
+    const command = buildCommand();
     services.storage.writeBarrier.pause();
-    await dispatchAndWrite(replaceConfiguration(() => ({ configuration: buildConfiguration() })));
-    store.dispatch(settingsChanged({ lastBackupAt }));
+    await dispatchAndWrite(
+      replaceConfiguration((current) => ({ configuration: { ...current, scenes: [] } })),
+    );
+    store.dispatch(commandsSaved([command]));
     services.storage.writeBarrier.resume();
     await advanceTimers();
-    expect((await getConfigurationAfterRestart(services)).settings.lastBackupAt).toBe(lastBackupAt);
+    expect((await getConfigurationAfterRestart(services)).commands).toContainEqual(command);
   });
 
   test('a failed replacement leaves the store unchanged', async () => {

@@ -1,6 +1,6 @@
 import type { Configuration } from '../../domain/model/types';
-import { configurationReplaced, settingsChanged } from '../configuration/configurationSlice';
-import { selectConfiguration, selectSettings } from '../configuration/selectors';
+import { configurationReplaced } from '../configuration/configurationSlice';
+import { selectConfiguration } from '../configuration/selectors';
 import type { AppThunk } from '../types';
 import { loadFailed, selectIsLoaded, storageSynchronized, writeFailed } from './storageSlice';
 
@@ -57,15 +57,17 @@ export function replaceConfiguration(
 ): AppThunk<Promise<void>> {
   return (dispatch, getState, { persistence }) =>
     persistence.enqueue(async (access) => {
-      const current = selectIsLoaded(getState()) ? selectConfiguration(getState()) : null;
-      const { configuration, extraEntries } = createReplacement(current);
-      await access.writeConfiguration(configuration, extraEntries);
-      const { lastBackupAt } = selectSettings(getState());
-      dispatch(configurationReplaced(configuration));
+      const getCurrent = () =>
+        selectIsLoaded(getState()) ? selectConfiguration(getState()) : null;
+      let current: Configuration | null;
+      let replacement: Replacement;
+      // A change made during the write would be lost, so the replacement is built again with it.
+      do {
+        current = getCurrent();
+        replacement = createReplacement(current);
+        await access.writeConfiguration(replacement.configuration, replacement.extraEntries);
+      } while (getCurrent() !== current);
+      dispatch(configurationReplaced(replacement.configuration));
       dispatch(storageSynchronized());
-      // An upload can complete during the write.
-      if (current && lastBackupAt !== current.settings.lastBackupAt) {
-        dispatch(settingsChanged({ lastBackupAt }));
-      }
     });
 }

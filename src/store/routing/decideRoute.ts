@@ -18,7 +18,7 @@ function locateForRoute(localTime: LocalTime): AppThunk<Promise<RouteLocation>> 
   return async (dispatch, getState) => {
     const configuration = selectConfiguration(getState());
     if (isLocationRequired(configuration, localTime)) {
-      const fix = await dispatch(requestFix({ mayPrompt: true, mode: 'reuse' }));
+      const fix = await dispatch(requestFix({ mayPrompt: true, mode: 'cached' }));
       if (fix === null) {
         return { fix, locationStatus: 'unavailable' };
       }

@@ -51,7 +51,7 @@ export function openCheckedCommand(
 /** Opens a command without routing, as a pinned tile does. It drops a run that is still waiting. */
 export function openCommand(command: Command): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { urlOpener, latestRun }) => {
-    latestRun.guard?.drop();
+    latestRun.guard?.cancel();
     const target = await checkTarget(urlOpener, command.url);
     await dispatch(openCheckedCommand(command, target, null));
   };

@@ -4,13 +4,14 @@ import { getLocalTime } from '../../domain/routing/getLocalTime';
 import { isLocationRequired } from '../../domain/routing/isLocationRequired';
 import { resolveRoute, type Route } from '../../domain/routing/resolveRoute';
 import { selectRoutingRules } from '../configuration/selectors';
-import { selectDeviceTime } from '../device/deviceSlice';
+import { selectDeviceTime, selectIsAppActive } from '../device/deviceSlice';
 import {
   selectIsPermissionRefused,
   selectLatestFix,
   selectTimedOutAtMs,
 } from '../location/locationSlice';
 import type { RootState } from '../types';
+import { selectIsLinkPending } from './routingSlice';
 
 export interface RoutePreview extends Route {
   /**
@@ -18,6 +19,11 @@ export interface RoutePreview extends Route {
    * `unavailable`: it depends on a fix that cannot be had, so scenes with a place are skipped.
    */
   locationState: 'settled' | 'pending' | 'unavailable';
+}
+
+/** False while a link opens its target, when a screen should start no GPS, geocoding or map. */
+export function selectIsAppInUse(state: RootState): boolean {
+  return selectIsAppActive(state) && !selectIsLinkPending(state);
 }
 
 export const selectLocalTime = createSelector([selectDeviceTime], (time) =>

@@ -13,7 +13,7 @@ beforeEach(() => {
   services = createTestServices(getCommuterConfiguration());
 });
 
-async function startAndGo(durationMs = 0) {
+async function startAppAndRunGo(durationMs = 0) {
   store = await startTestApp(services);
   store.dispatch(runGo());
   await advanceTimers(durationMs);
@@ -35,7 +35,7 @@ describe('time', () => {
     ['2027-01-16T12:00:00Z', 'mailto:'],
   ])('Go at %s at Home opens %s', async (isoTime, expectedUrl) => {
     services.clock.setTime(isoTime);
-    await startAndGo();
+    await startAppAndRunGo();
     expect(services.urlOpener.openedUrls).toEqual([expectedUrl]);
   });
 
@@ -46,7 +46,7 @@ describe('time', () => {
     services.clock.setTime(isoTime);
     const transitionMs = Date.parse('2027-03-28T01:00:00Z');
     services.clock.utcOffsetMinutes = (epochMs) => (epochMs < transitionMs ? 0 : 60);
-    await startAndGo();
+    await startAppAndRunGo();
     expect(services.urlOpener.openedUrls).toEqual([expectedUrl]);
   });
 
@@ -60,7 +60,7 @@ describe('time', () => {
   test('the time is read at the trigger, not when the fix arrives', async () => {
     services.clock.setTime('2027-01-12T09:29:59Z');
     services.locationProvider.fixDelayMs = 3000;
-    await startAndGo(3000);
+    await startAppAndRunGo(3000);
     expect(services.urlOpener.openedUrls).toEqual(['citymapper://']);
   });
 });
@@ -69,19 +69,19 @@ describe('what a trigger awaits', () => {
   beforeEach(() => services.clock.setTime(TUESDAY_AT_WORK));
 
   test('it starts no watch when a fix cannot change the result', async () => {
-    await startAndGo();
+    await startAppAndRunGo();
     expect(services.locationProvider.totalWatchCount).toBe(0);
   });
 
   test('it does not await the permission read when a fix cannot change the result', async () => {
     services.locationProvider.getAuthorization = () => new Promise(() => undefined);
-    await startAndGo();
+    await startAppAndRunGo();
     expect(services.urlOpener.openedUrls).toEqual(['slack://open']);
   });
 
   test('it does not await the write of lastRoute', async () => {
     services.storage.writeBarrier.pause();
-    await startAndGo();
+    await startAppAndRunGo();
     expect(services.urlOpener.openedUrls).toEqual(['slack://open']);
   });
 
@@ -90,7 +90,7 @@ describe('what a trigger awaits', () => {
     services.urlOpener.openUrl = async () => {
       writeCountAtOpen = services.storage.writeCalls.length;
     };
-    await startAndGo();
+    await startAppAndRunGo();
     expect(writeCountAtOpen).toBe(1);
   });
 });
@@ -99,20 +99,20 @@ describe('location', () => {
   test('the first Go asks for permission even when no fix is needed', async () => {
     services.clock.setTime(TUESDAY_AT_WORK);
     services.locationProvider.permission = 'undetermined';
-    await startAndGo();
+    await startAppAndRunGo();
     expect(services.locationProvider.promptCount).toBe(1);
   });
 
   test('a timeout opens the default and notes the unavailable location', async () => {
     services.locationProvider.position = null;
-    await startAndGo(5000);
+    await startAppAndRunGo(5000);
     expect(getLastRoute()).toMatchObject({ reason: 'default', locationStatus: 'unavailable' });
   });
 
   test('denied permission is noted when no fix is needed', async () => {
     services.clock.setTime(TUESDAY_AT_WORK);
     services.locationProvider.permission = 'denied';
-    await startAndGo();
+    await startAppAndRunGo();
     expect(getLastRoute().locationStatus).toBe('unavailable');
   });
 
@@ -130,12 +130,12 @@ describe('location', () => {
 
   test('Precise Location off is noted', async () => {
     Object.assign(services.locationProvider, { isPrecise: false, accuracyM: 5000 });
-    await startAndGo();
+    await startAppAndRunGo();
     expect(getLastRoute().locationStatus).toBe('imprecise');
   });
 
   test('routing never geocodes', async () => {
-    await startAndGo();
+    await startAppAndRunGo();
     expect(services.geocoder.reverseCalls).toEqual([]);
   });
 });
@@ -143,25 +143,25 @@ describe('location', () => {
 describe('opening', () => {
   test('a missing app opens nothing, not even the default', async () => {
     services.urlOpener.installedSchemes.delete('citymapper');
-    await startAndGo();
+    await startAppAndRunGo();
     expect(services.urlOpener.openCalls).toEqual([]);
   });
 
   test('a missing app is recorded in lastRoute', async () => {
     services.urlOpener.installedSchemes.delete('citymapper');
-    await startAndGo();
+    await startAppAndRunGo();
     expect(getLastRoute().openStatus).toBe('notInstalled');
   });
 
   test('a rejected canOpenUrl still attempts the open', async () => {
     services.urlOpener.canOpenUrl = () => Promise.reject(new Error('Undeclared scheme'));
-    await startAndGo();
+    await startAppAndRunGo();
     expect(services.urlOpener.openedUrls).toEqual(['citymapper://']);
   });
 
   test('a late outcome does not replace the lastRoute of a later run', async () => {
     services.urlOpener.openBarrier.pause();
-    await startAndGo();
+    await startAppAndRunGo();
     services.clock.setTime(TUESDAY_AT_WORK);
     services.urlOpener.installedSchemes.delete('slack');
     await sendLink('cuehop://route');
@@ -179,21 +179,21 @@ describe('app state', () => {
 
   test('a trigger during a run is ignored', async () => {
     services.locationProvider.fixDelayMs = 1000;
-    await startAndGo();
+    await startAppAndRunGo();
     await sendLink(SPOTIFY_LINK, 1000);
     expect(services.urlOpener.openedUrls).toEqual(['citymapper://']);
   });
 
   test('a run is dropped when the app goes to the background', async () => {
     services.locationProvider.fixDelayMs = 1000;
-    await startAndGo();
+    await startAppAndRunGo();
     await setAppStates('inactive', 'background', 'active');
     expect(services.urlOpener.openCalls).toEqual([]);
   });
 
   test('a dropped run does not block the next trigger', async () => {
     services.locationProvider.position = null;
-    await startAndGo();
+    await startAppAndRunGo();
     await setAppStates('background', 'active');
     await sendLink(SPOTIFY_LINK);
     expect(services.urlOpener.openedUrls).toEqual(['spotify://']);
@@ -210,7 +210,7 @@ describe('app state', () => {
 
   test('a pinned tile drops a run that waits for a fix', async () => {
     services.locationProvider.fixDelayMs = 1000;
-    await startAndGo();
+    await startAppAndRunGo();
     store.dispatch(openCommand(store.getState().configuration.commands[3]));
     await advanceTimers(1000);
     expect(services.urlOpener.openedUrls).toEqual(['spotify://']);
@@ -218,7 +218,7 @@ describe('app state', () => {
 
   test('a run survives an inactive period', async () => {
     services.locationProvider.fixDelayMs = 1000;
-    await startAndGo();
+    await startAppAndRunGo();
     await setAppStates('inactive', 'active');
     expect(services.urlOpener.openedUrls).toEqual(['citymapper://']);
   });

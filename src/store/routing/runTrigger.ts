@@ -96,11 +96,11 @@ function runTrigger(request: DeepLink, source: TriggerSource): AppThunk<Promise<
       } else {
         startedOpen = await Promise.race([
           dispatch(startRequest(request, nowMs, guard)),
-          guard.dropped,
+          guard.cancellation,
         ]);
       }
     } finally {
-      guard.drop();
+      guard.cancel();
       dispatch(runEnded());
       if (source === 'link') {
         void Promise.resolve(startedOpen?.settlement).then(() => dispatch(linkSettled()));

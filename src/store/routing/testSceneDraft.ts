@@ -19,7 +19,11 @@ export interface SceneTestResult {
 }
 
 /** The scene that saving `draft` would store. A draft can be tested before it has a command. */
-function toCandidateScene(draft: SceneDraft, savedScene: Scene | undefined, nowMs: number): Scene {
+function createCandidateScene(
+  draft: SceneDraft,
+  savedScene: Scene | undefined,
+  nowMs: number,
+): Scene {
   const fields = {
     ...draft,
     commandId: draft.commandId ?? UNSAVED_ID,
@@ -42,7 +46,7 @@ export function testSceneDraft(
   return async (dispatch, getState, { clock }) => {
     const nowMs = clock.getNowMs();
     const localTime = getLocalTime(nowMs, clock.getUtcOffsetMinutes(nowMs));
-    const candidate = toCandidateScene(draft, selectSceneById(getState(), sceneId), nowMs);
+    const candidate = createCandidateScene(draft, selectSceneById(getState(), sceneId), nowMs);
     const savedRules = selectRoutingRules(getState());
     const otherScenes = savedRules.scenes.filter((scene) => scene.id !== candidate.id);
     const rules = { ...savedRules, scenes: [...otherScenes, candidate] };
@@ -50,7 +54,7 @@ export function testSceneDraft(
     const needsFix =
       evaluateSchedule(candidate, localTime) === 'matches' &&
       (candidate.placeId !== null || isLocationRequired(rules, localTime));
-    const fix = needsFix ? await dispatch(requestFix({ mayPrompt: true, mode: 'reuse' })) : null;
+    const fix = needsFix ? await dispatch(requestFix({ mayPrompt: true, mode: 'cached' })) : null;
     const explanation = explainScenes(rules, localTime, fix).find(
       ({ scene }) => scene === candidate,
     );

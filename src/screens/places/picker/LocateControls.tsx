@@ -24,7 +24,7 @@ function selectRefusalText(state: RootState) {
     : null;
 }
 
-function AccuracyHint({ hasUserAsked }: { hasUserAsked: boolean }) {
+function AccuracyHint({ hasRequestedFix }: { hasRequestedFix: boolean }) {
   const fix = useAppSelector(selectUsableFix);
   const isPrecise = useAppSelector(selectIsPrecise);
   const refusalText = useAppSelector(selectRefusalText);
@@ -32,7 +32,7 @@ function AccuracyHint({ hasUserAsked }: { hasUserAsked: boolean }) {
   if (refusalText) {
     return <Badge isFloating icon="map-marker-off" label={refusalText.title} />;
   }
-  if (hasTimedOut && (hasUserAsked || fix === null)) {
+  if (hasTimedOut && (hasRequestedFix || fix === null)) {
     return (
       <Badge isFloating icon="alert" tone="warning" label="Couldn’t find you. Try again outdoors" />
     );
@@ -75,7 +75,7 @@ export function LocateControls({ onLocate }: { onLocate: () => Promise<void> }) 
   return (
     <View style={styles.controls}>
       <View style={styles.hint}>
-        <AccuracyHint hasUserAsked={requestStatus !== 'none'} />
+        <AccuracyHint hasRequestedFix={requestStatus !== 'none'} />
       </View>
       <IconButton
         icon="crosshairs-gps"

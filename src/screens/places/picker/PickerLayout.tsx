@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMap } from '../../../components/AppMap';
@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { SearchField } from '../../../components/SearchField';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import type { Coordinate } from '../../../domain/geo/coordinate';
-import { createRadiusLookup } from '../../../domain/routing/findCurrentPlace';
+import { createRadiusLookup } from '../../../domain/routing/createRadiusLookup';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useServices } from '../../../hooks/useServices';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
@@ -45,6 +45,13 @@ export function PickerLayout(pickerProps: PickerProps) {
     [circleRadiusM, coordinate],
   );
 
+  useEffect(
+    () => () => {
+      isAwaitingFixRef.current = false;
+    },
+    [],
+  );
+
   /** Every way of picking passes through here, so it also cancels a pending "Locate me". */
   function changeQuery(text: string) {
     isAwaitingFixRef.current = false;
@@ -63,18 +70,19 @@ export function PickerLayout(pickerProps: PickerProps) {
   }
 
   /** Centres on the device and drops the pin there. A saved place moves only by a deliberate pick. */
-  function followFix(fix: Coordinate | null) {
+  function applyLocatedFix(fix: Coordinate | null) {
     if (fix && isAwaitingFixRef.current) {
       centerOn(fix);
       if (!editedPlace) {
-        dropPin(fix);
+        void pin.dropPin(fix);
       }
     }
   }
 
   async function locateDevice() {
+    closeSearch();
     isAwaitingFixRef.current = true;
-    followFix(await dispatch(requestFix({ mayPrompt: true, mode: 'refine' })));
+    applyLocatedFix(await dispatch(requestFix({ mayPrompt: true, mode: 'highAccuracy' })));
   }
 
   function pickSearchResult(result: GeocoderResult) {

@@ -72,7 +72,7 @@ describe('long-press', () => {
     expect(await savePlace()).toMatchObject({ name: 'Work', address: OFFICE_PLACE.address });
   });
 
-  test('a late address does not land on a newer pin', async () => {
+  test('a late address does not apply to a newer pin', async () => {
     services.geocoder.reverseDelayMs = 3000;
     await longPressMap(OFFICE_PLACE);
     services.geocoder.reverseDelayMs = 0;
@@ -174,6 +174,18 @@ describe('device position', () => {
     await longPressMap(OFFICE_PLACE);
     await advanceTime(3000);
     expect((await savePlace()).lat).toBe(OFFICE_PLACE.lat);
+  });
+
+  test('a "Locate me" fix that arrives after Back is not geocoded', async () => {
+    await openPicker();
+    Object.assign(services.locationProvider, { fixDelayMs: 3000, position: GYM_PLACE });
+    await pressButton('Locate me');
+    await pressButton('Back');
+    await advanceTime(3000);
+    expect(services.geocoder.reverseCalls).not.toContainEqual({
+      lat: GYM_PLACE.lat,
+      lon: GYM_PLACE.lon,
+    });
   });
 
   test('a first fix does not move the camera away from a pin', async () => {

@@ -33,7 +33,7 @@ export function usePickerCamera(markerCoordinate: Coordinate | null, radiusM: nu
     visibleRegionRef.current = visibleRegion;
   }
 
-  const followFirstFix = useEffectEvent((fix: Coordinate | null) => {
+  const centerOnFirstFix = useEffectEvent((fix: Coordinate | null) => {
     const panDistanceM = getDistanceM(visibleRegionRef.current.center, region.center);
     if (fix && markerCoordinate === null && panDistanceM < region.spanM * MAX_FIT_SHIFT_RATIO) {
       centerOn(fix);
@@ -42,8 +42,8 @@ export function usePickerCamera(markerCoordinate: Coordinate | null, radiusM: nu
 
   // Also feeds the accuracy hint. Only "Locate me" shows the permission prompt.
   useEffect(() => {
-    void dispatch(requestFix({ mayPrompt: false, mode: 'reuse' })).then((fix) =>
-      followFirstFix(fix),
+    void dispatch(requestFix({ mayPrompt: false, mode: 'cached' })).then((fix) =>
+      centerOnFirstFix(fix),
     );
   }, [dispatch]);
 

@@ -24,9 +24,12 @@ export function SavedSceneActions({ scene, discardGuard }: SavedSceneActionsProp
 
   function duplicateScene() {
     if (checkCapacity()) {
-      // Unsaved edits go to the copy, and the original stays as it was saved.
+      // Unsaved edits become unsaved edits of the copy, so leaving it still asks first.
       discardGuard.allowExit();
-      navigation.replace('SceneEditor', { template: getCopyTemplate(form.getState().values) });
+      navigation.replace('SceneEditor', {
+        template: getCopyTemplate(scene),
+        pickedValues: getCopyTemplate(form.getState().values),
+      });
     }
   }
 

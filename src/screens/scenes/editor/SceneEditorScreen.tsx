@@ -17,7 +17,7 @@ import {
   selectSceneById,
 } from '../../../store/configuration/selectors';
 import type { ScreenProps } from '../../../types/navigation';
-import { formatList } from '../../../utils/formatText';
+import { describeDanglingReferences } from '../../../utils/describeMatch';
 import { PlaceFields } from './PlaceFields';
 import { RankFields } from './RankFields';
 import { SavedSceneActions } from './SavedSceneActions';
@@ -31,7 +31,7 @@ function DanglingNotice({ references }: { references: DanglingReference[] }) {
     : '';
   return (
     <Notice
-      message={`This scene lost its ${formatList(references)} in an import. Choose again, switch it on and save.${placeNote}`}
+      message={`${describeDanglingReferences(references)}. Choose again, switch it on and save.${placeNote}`}
       style={styles.notice}
     />
   );

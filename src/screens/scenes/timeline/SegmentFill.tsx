@@ -1,15 +1,10 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { getTileGlyph } from '../../../components/CommandTile';
 import { FONTS } from '../../../constants/theme';
-import { MINUTES_PER_DAY } from '../../../domain/model/limits';
 import type { Scene } from '../../../domain/model/types';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectCommandById } from '../../../store/configuration/selectors';
 import { getReadableTextColor } from '../../../utils/colors';
-
-export function formatDayPercent(minuteCount: number): `${number}%` {
-  return `${(minuteCount / MINUTES_PER_DAY) * 100}%`;
-}
 
 interface SegmentFillProps {
   scene: Scene;

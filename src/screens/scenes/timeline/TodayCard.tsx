@@ -11,8 +11,9 @@ import { selectCurrentPlace } from '../../../store/location/positionSelectors';
 import { selectLocalTime, selectUsableFix } from '../../../store/routing/previewSelectors';
 import { selectTodayTimeline } from '../../../store/routing/timelineSelectors';
 import type { RootState } from '../../../store/types';
+import { formatDayPercent } from './formatDayPercent';
 import { HourLabels } from './HourLabels';
-import { SegmentFill, formatDayPercent } from './SegmentFill';
+import { SegmentFill } from './SegmentFill';
 
 const MIN_GLYPH_MINUTE_COUNT = 90;
 

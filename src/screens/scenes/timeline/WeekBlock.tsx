@@ -6,7 +6,8 @@ import { useServices } from '../../../hooks/useServices';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { getWeekdayName } from '../../../utils/formatSchedule';
-import { formatDayPercent, SegmentFill } from './SegmentFill';
+import { formatDayPercent } from './formatDayPercent';
+import { SegmentFill } from './SegmentFill';
 import { useSegmentCommand } from './useSegmentCommand';
 
 const MIN_GLYPH_HEIGHT = 17;

@@ -5,8 +5,8 @@ import type { TimelineSegment } from '../../../domain/routing/buildDayTimeline';
 import type { LocalTime } from '../../../domain/routing/getLocalTime';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import { getWeekdayName } from '../../../utils/formatSchedule';
+import { formatDayPercent } from './formatDayPercent';
 import { HourLabels } from './HourLabels';
-import { formatDayPercent } from './SegmentFill';
 import { WeekBlock } from './WeekBlock';
 
 const DAY_LABEL_HEIGHT = 28;
