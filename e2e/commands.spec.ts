@@ -1,5 +1,5 @@
 import { clickButton, getButton, openTab } from './support/controls';
-import { dragTo } from './support/gestures';
+import { dragBy, dragTo } from './support/gestures';
 import { expectOpenedUrls, openPreview } from './support/preview';
 import { expect, test } from './support/test';
 
@@ -29,4 +29,11 @@ test('a dragged command keeps its position after a reload', async ({ page }) => 
   await page.reload();
 
   await expect(getButton(page, /^(Slack|Spotify)$/)).toHaveText([/Slack/, /Spotify/]);
+});
+
+test('a handle drags its row without a hold', async ({ page }) => {
+  await openPreview(page);
+  await openTab(page, 'Commands');
+  await dragBy(page.getByTestId('drag-handle').first(), { y: 90 });
+  await expect(page.getByRole('switch').first()).toHaveAccessibleName('Pin Mail to Home');
 });

@@ -42,3 +42,24 @@ test('a swipe and a confirmation delete a scene', async ({ page }) => {
   await answerAlert(page, 'Delete');
   await expect(row).toHaveCount(0);
 });
+
+test('swiping a row closes the one that was open', async ({ page }) => {
+  await openPreview(page);
+  await openTab(page, 'Scenes');
+  const firstRow = getButton(page, /^Heading home/);
+  const closedBox = await firstRow.boundingBox();
+  await swipeLeft(firstRow, 150);
+  await swipeLeft(getButton(page, /^Workout/), 150);
+  await expect.poll(async () => (await firstRow.boundingBox()).x).toBeCloseTo(closedBox.x, 0);
+});
+
+test('tapping the selected tab scrolls its list to the top', async ({ page }) => {
+  await openPreview(page, { dataset: 'large' });
+  await openTab(page, 'Scenes');
+  const todayCard = getButton(page, /See week/);
+  await todayCard.hover();
+  await page.mouse.wheel(0, 700);
+  await expect(todayCard).not.toBeInViewport();
+  await openTab(page, 'Scenes');
+  await expect(todayCard).toBeInViewport();
+});

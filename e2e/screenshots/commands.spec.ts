@@ -74,3 +74,8 @@ captureScreen('command-picker', FEW_APPS, async (page) => {
   await openTab(page, 'Settings');
   await clickButton(page, /Default command/);
 });
+
+captureScreen('commands-added-unsaved', { storageState: 'writeFailure' }, async (page) => {
+  await openCatalog(page, 'Gmail');
+  await clickButton(page, 'Save');
+});

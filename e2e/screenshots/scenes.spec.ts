@@ -117,7 +117,7 @@ captureScreen('week-large', { dataset: 'large', clockFormat: '12h' }, (page) =>
 );
 captureScreen('week-day-list', EDGE_CASES, async (page) => {
   await clickButtons(page, /See week/, /^Thursday 10:00–10:15/);
-  await page.getByTestId('day-segments').scrollIntoViewIfNeeded();
+  await page.getByTestId('selected-segment').evaluate((element) => element.scrollIntoView());
 });
 
 const GO_BAR_NAME = /^[^:]+ · (?!Updated)/;

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { SCREEN_MARGIN } from '../constants/theme';
 import { useBottomInsets } from '../hooks/useBottomInsets';
@@ -22,6 +23,7 @@ export function useContentStyle(hasDock: boolean): ViewStyle {
 }
 
 interface ScreenScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   hasDock?: boolean;
 }
 

@@ -6,17 +6,22 @@ import { RADII, SCREEN_MARGIN } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { createThemedStyles } from '../hooks/useTheme';
+import { selectHasWriteFailed } from '../store/persistence/storageSlice';
 import { selectToast, toastExpired } from '../store/toast/toastSlice';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const TOAST_DURATION_MS = 3000;
 
+/** Keeps the write-failure banner readable. */
+const BANNER_CLEARANCE = 96;
+
 /** Shows the store's confirmation message above every screen, native modals included. */
 export function ToastHost() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
+  const hasBanner = useAppSelector(selectHasWriteFailed);
   const { top } = useSafeAreaInsets();
   useAnnouncement(toast?.message);
 
@@ -34,7 +39,7 @@ export function ToastHost() {
   return (
     <View style={styles.layer}>
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-        <View style={[styles.layer, { paddingTop: top + 6 }]}>
+        <View style={[styles.layer, { paddingTop: top + (hasBanner ? BANNER_CLEARANCE : 6) }]}>
           <View role="status" style={styles.toast}>
             <Icon name="check-circle" size={18} color="accentText" />
             {/* It is announced. As an element it would take VoiceOver's focus, then vanish. */}

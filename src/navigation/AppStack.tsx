@@ -21,7 +21,13 @@ import { WeekScreen } from '../screens/scenes/timeline/WeekScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShortcutsScreen } from '../screens/shortcuts/ShortcutsScreen';
 import type { StackParamList } from '../types/navigation';
-import { EDGE_SWIPE_OPTIONS, MODAL_OPTIONS, SHEET_OPTIONS, Stack } from './stack';
+import {
+  EDGE_SWIPE_OPTIONS,
+  FULL_SCREEN_OPTIONS,
+  MODAL_OPTIONS,
+  SHEET_OPTIONS,
+  Stack,
+} from './stack';
 
 /** `getComponent` defers each screen's module until the screen is first shown. */
 export function AppStack({ initialRouteName }: { initialRouteName: keyof StackParamList }) {
@@ -40,11 +46,15 @@ export function AppStack({ initialRouteName }: { initialRouteName: keyof StackPa
       <Stack.Screen
         name="RouteResult"
         getComponent={() => RouteResultScreen}
-        options={{ presentation: 'fullScreenModal' }}
+        options={FULL_SCREEN_OPTIONS}
       />
       <Stack.Group screenOptions={EDGE_SWIPE_OPTIONS}>
         <Stack.Screen name="SceneEditor" getComponent={() => SceneEditorScreen} />
-        <Stack.Screen name="PlacePicker" getComponent={() => PlacePickerScreen} />
+        <Stack.Screen
+          name="PlacePicker"
+          getComponent={() => PlacePickerScreen}
+          options={({ route }) => (route.params.isOverModal ? FULL_SCREEN_OPTIONS : {})}
+        />
       </Stack.Group>
       <Stack.Group screenOptions={SHEET_OPTIONS}>
         <Stack.Screen name="RouteExplanation" getComponent={() => RouteExplanationSheet} />

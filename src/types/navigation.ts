@@ -30,7 +30,9 @@ export type StackParamList = {
 
   Commands: undefined;
   /** With `returnsToEditor` the choice goes back to the open editor; otherwise it opens one. */
-  AppCatalog: { returnsToEditor?: boolean; assignment?: CommandAssignment } | undefined;
+  AppCatalog:
+    | { returnsToEditor?: boolean; assignment?: CommandAssignment; initialQuery?: string }
+    | undefined;
   CommandEditor: {
     commandId?: string;
     template?: CommandTemplate;
@@ -55,6 +57,8 @@ export type StackParamList = {
     /** The place to rename, move or delete. Without it, Save creates a place. */
     placeId?: string;
     initialPin?: Omit<PlaceDraft, 'name'>;
+    /** A screen above a modal is itself a modal, and a map needs the full screen to be dragged. */
+    isOverModal?: boolean;
     /** Set when the open scene editor asked for a place. */
     scene?: Pick<SceneDraft, 'placeId' | 'radiusM'>;
   };

@@ -18,10 +18,14 @@ interface DirtyObserverProps {
   onChange: (isDirty: boolean) => void;
 }
 
-/** Final Form's own `dirty` compares arrays by identity and ignores unmounted fields. */
+/** Final Form's own `dirty` compares arrays by identity. */
 function DirtyObserver({ initialValues, onChange }: DirtyObserverProps) {
-  const { values } = useFormState<object>({ subscription: { values: true } });
-  const isDirty = hasChanges(initialValues, values);
+  const fieldNames = useForm().getRegisteredFields();
+  const { values } = useFormState<Record<string, unknown>>({ subscription: { values: true } });
+  const isDirty = hasChanges(
+    initialValues,
+    Object.fromEntries(fieldNames.map((name) => [name, values[name]])),
+  );
   useEffect(() => onChange(isDirty), [isDirty, onChange]);
   return null;
 }
@@ -42,8 +46,10 @@ interface EditorFormProps<Values> {
   getExtraErrors?: (values: Values) => object;
   /** What a picker screen returned through the route's parameters. Each new object is applied once. */
   pickedValues?: Partial<Values>;
-  /** Read once: later changes of the stored record do not reset the form. */
-  initialValues: Values;
+  /** The record being edited. If it changes meanwhile, the fields that the user left alone follow it. */
+  savedValues: Values | undefined;
+  /** Read once, when there is no saved record. */
+  newValues: Values;
   discardGuard: DiscardGuard;
   onSubmit: (values: Values) => void;
   children: ReactNode;
@@ -56,12 +62,17 @@ export function EditorForm<Values extends object>({
   discardGuard,
   onSubmit,
   children,
-  ...props
+  savedValues,
+  newValues,
 }: EditorFormProps<Values>) {
-  const [initialValues] = useState(props.initialValues);
+  const [initialValues, setInitialValues] = useState(savedValues ?? newValues);
+  if (savedValues && savedValues !== initialValues) {
+    setInitialValues(savedValues);
+  }
   return (
     <Form<Values>
       initialValues={initialValues}
+      keepDirtyOnReinitialize
       subscription={{}}
       validate={(values) => ({ ...getFieldErrors(schema, values), ...getExtraErrors?.(values) })}
       onSubmit={onSubmit}

@@ -45,7 +45,7 @@ export function CommandPickerScreen({ route }: ScreenProps<'CommandPicker'>) {
 
   function createCommand() {
     if (checkCapacity()) {
-      navigation.replace('AppCatalog', { assignment });
+      navigation.replace('AppCatalog', { assignment, initialQuery: query });
     }
   }
 

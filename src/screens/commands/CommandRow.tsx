@@ -1,10 +1,11 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import {
   AccessibilityInfo,
   Pressable,
   StyleSheet,
   View,
   type AccessibilityActionEvent,
+  type GestureResponderEvent,
 } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { CommandTile } from '../../components/CommandTile';
@@ -20,15 +21,32 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { moveCommand, setCommandPinned } from '../../store/configuration/commandThunks';
 import { CommandBadges } from './CommandBadges';
 
-/** Longer than a tap: a drag that starts as the finger lifts has no gesture left to end it. */
+// A hold or a move starts a drag. A tap must not: no gesture would be left to end it.
 const DRAG_DELAY_MS = 220;
+const DRAG_DISTANCE = 4;
 
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };
 
 function DragHandle() {
-  const startDrag = useReorderableDrag();
+  const dragRow = useReorderableDrag();
   const { haptics } = useServices();
+  /** Null once the drag has started. */
+  const pressStartYRef = useRef<number | null>(null);
+
+  function startDrag() {
+    if (pressStartYRef.current !== null) {
+      pressStartYRef.current = null;
+      dragRow();
+      haptics.play('impact');
+    }
+  }
+
+  function startDragOnMove({ nativeEvent: { pageY } }: GestureResponderEvent) {
+    if (Math.abs(pageY - (pressStartYRef.current ?? pageY)) >= DRAG_DISTANCE) {
+      startDrag();
+    }
+  }
   return (
     // VoiceOver reorders through the row's actions.
     <Pressable
@@ -36,10 +54,9 @@ function DragHandle() {
       focusable={false}
       testID="drag-handle"
       delayLongPress={DRAG_DELAY_MS}
-      onLongPress={() => {
-        startDrag();
-        haptics.play('impact');
-      }}
+      onPressIn={({ nativeEvent }) => (pressStartYRef.current = nativeEvent.pageY)}
+      onPressMove={startDragOnMove}
+      onLongPress={startDrag}
       style={styles.control}
     >
       <Icon name="drag-horizontal-variant" />

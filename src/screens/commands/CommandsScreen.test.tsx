@@ -86,11 +86,18 @@ test('a search without results says so', async () => {
 
 test('a command added from an empty search is listed', async () => {
   await openCommands();
-  await typeText('Search commands', 'zzz');
+  await typeText('Search commands', 'gmail');
   await pressButton('Add a command');
   await pressButton('Gmail');
   await pressButton('Save');
   expect(getRow('googlegmail://')).toBeOnTheScreen();
+});
+
+test('the catalog continues a search that found no command', async () => {
+  await openCommands();
+  await typeText('Search commands', 'uber');
+  await pressButton('Add a command');
+  expect(screen.getByLabelText('Search apps and actions')).toHaveDisplayValue('uber');
 });
 
 describe('with 1,000 commands', () => {

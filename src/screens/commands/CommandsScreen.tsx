@@ -1,4 +1,6 @@
-import type { ListRenderItemInfo } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { FlatList, ListRenderItemInfo } from 'react-native';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { TabHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
@@ -42,12 +44,16 @@ export function CommandsScreen() {
   const checkCapacity = useRecordLimit('command');
   const search = useCommandSearch();
   const { query, setQuery, isSearching, commands, matchingCommands } = search;
+  const listRef = useRef<FlatList<Command>>(null);
+  useScrollToTop(listRef);
   useInstalledAppsCheck();
 
   function addCommand() {
     if (checkCapacity()) {
       setQuery('');
-      navigation.navigate('AppCatalog');
+      navigation.navigate('AppCatalog', {
+        initialQuery: matchingCommands.length === 0 ? query : '',
+      });
     }
   }
 
@@ -88,6 +94,7 @@ export function CommandsScreen() {
       <ReorderableList
         {...KEYBOARD_SCROLL_PROPS}
         {...LIST_WINDOW_PROPS}
+        ref={listRef}
         data={matchingCommands}
         keyExtractor={(command) => command.id}
         renderItem={renderRow}

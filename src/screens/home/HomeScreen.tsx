@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { GRID_COLUMN_COUNT } from '../../components/GridTile';
 import { Screen } from '../../components/Screen';
@@ -49,11 +50,14 @@ export function HomeScreen() {
   const pinnedCommands = useAppSelector(selectPinnedCommands);
   const targetColor = useAppSelector(selectTargetColor);
   const refreshControl = usePullToRefresh();
+  const listRef = useRef<FlatList<Command>>(null);
+  useScrollToTop(listRef);
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <Screen tintColor={targetColor ?? colors.accent}>
       <FlatList
+        ref={listRef}
         data={pinnedCommands}
         numColumns={GRID_COLUMN_COUNT}
         initialNumToRender={INITIAL_ROW_COUNT}

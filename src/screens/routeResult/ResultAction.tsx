@@ -1,6 +1,8 @@
 import { Button } from '../../components/Button';
 import type { Command } from '../../domain/model/types';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { selectCommands } from '../../store/configuration/selectors';
 import type { RouteFailure } from '../../store/routing/routingSlice';
 
 const EDITOR_ROUTE_NAMES: string[] = ['CommandEditor', 'SceneEditor', 'PlacePicker'];
@@ -13,6 +15,7 @@ interface ResultActionProps {
 /** The next step that resolves `failure`. */
 export function ResultAction({ failure, command }: ResultActionProps) {
   const navigation = useStackNavigation();
+  const hasCommands = useAppSelector((state) => selectCommands(state).length > 0);
 
   /** Topmost first. */
   function getRoutes() {
@@ -54,9 +57,22 @@ export function ResultAction({ failure, command }: ResultActionProps) {
   if (failure.type === 'loop') {
     return null;
   }
-  return failure.type === 'noRoute' ? (
-    <Button label="Open Settings" onPress={() => openSettings('Settings')} />
-  ) : (
-    <Button label="Show my links" onPress={() => openSettings('Shortcuts')} />
+  if (failure.type !== 'noRoute') {
+    return <Button label="Show my links" onPress={() => openSettings('Shortcuts')} />;
+  }
+  return (
+    <>
+      {!hasCommands && (
+        <Button
+          label="Add your first command"
+          onPress={() => navigation.replace('AppCatalog', { assignment: 'default' })}
+        />
+      )}
+      <Button
+        label="Open Settings"
+        variant={hasCommands ? 'primary' : 'secondary'}
+        onPress={() => openSettings('Settings')}
+      />
+    </>
   );
 }

@@ -41,6 +41,17 @@ test('no match and no default shows the specified message', async () => {
   expect(screen.getByText('No scene matched and no default set')).toBeOnTheScreen();
 });
 
+test('a first command added from the result becomes what Go opens', async () => {
+  const services = createTestServices();
+  await renderApp(services);
+  await pressButton('Go');
+  await pressButton('Add your first command');
+  await pressButton('Spotify');
+  await pressButton('Save');
+  await pressButton('Go');
+  expect(services.urlOpener.openedUrls).toEqual(['spotify://']);
+});
+
 test('"Open Settings" selects the Settings tab', async () => {
   await renderApp(createTestServices());
   await pressButton('Go');

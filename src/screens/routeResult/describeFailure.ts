@@ -52,7 +52,7 @@ export function describeFailure(
       return {
         icon: 'layers-off-outline',
         title: NO_ROUTE_MESSAGE,
-        message: 'Choose a default command in Settings, and Go will always have something to open.',
+        message: 'With a default command, Go always has something to open.',
       };
     case 'invalidLink':
       return {

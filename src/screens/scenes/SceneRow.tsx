@@ -15,6 +15,7 @@ import { formatSchedule } from '../../utils/formatSchedule';
 import { NowBadge, SceneTarget, SceneWarning } from './SceneRowDetails';
 import { SwipeAction } from './SwipeAction';
 import { getCopyTemplate, useCreateScene } from './useSceneActions';
+import type { SwipeableRef } from './useSingleSwipedRow';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'duplicate', label: 'Duplicate' },
@@ -25,9 +26,15 @@ interface SceneRowProps {
   scene: Scene;
   isFirst: boolean;
   isLast: boolean;
+  onSwipeOpen: (row: SwipeableRef) => void;
 }
 
-export const SceneRow = memo(function SceneRow({ scene, isFirst, isLast }: SceneRowProps) {
+export const SceneRow = memo(function SceneRow({
+  scene,
+  isFirst,
+  isLast,
+  onSwipeOpen,
+}: SceneRowProps) {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const timeFormatter = useTimeFormatter();
@@ -96,7 +103,10 @@ export const SceneRow = memo(function SceneRow({ scene, isFirst, isLast }: Scene
         ref={swipeableRef}
         overshootRight={false}
         renderRightActions={renderSwipeActions}
-        onSwipeableWillOpen={() => (isSwipedRef.current = true)}
+        onSwipeableWillOpen={() => {
+          isSwipedRef.current = true;
+          onSwipeOpen(swipeableRef);
+        }}
         onSwipeableClose={() => (isSwipedRef.current = false)}
       >
         <ListRow

@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { TabHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
@@ -11,6 +13,7 @@ import { TodayCard } from './timeline/TodayCard';
 import { useListedScenes } from './useListedScenes';
 import { useCreateScene } from './useSceneActions';
 import { useSceneFix } from './useSceneFix';
+import { useSingleSwipedRow } from './useSingleSwipedRow';
 
 function ListHeader() {
   return (
@@ -25,10 +28,20 @@ export function ScenesScreen() {
   const contentStyle = useContentStyle(true);
   const createScene = useCreateScene();
   const scenes = useListedScenes();
+  const listRef = useRef<FlatList<Scene>>(null);
+  const setSwipedRow = useSingleSwipedRow();
+  useScrollToTop(listRef);
   useSceneFix();
 
   function renderRow({ item, index }: ListRenderItemInfo<Scene>) {
-    return <SceneRow scene={item} isFirst={index === 0} isLast={index === scenes.length - 1} />;
+    return (
+      <SceneRow
+        scene={item}
+        isFirst={index === 0}
+        isLast={index === scenes.length - 1}
+        onSwipeOpen={setSwipedRow}
+      />
+    );
   }
 
   return (
@@ -47,7 +60,9 @@ export function ScenesScreen() {
       <FlatList
         {...LIST_WINDOW_PROPS}
         initialNumToRender={8}
+        ref={listRef}
         data={scenes}
+        onScrollBeginDrag={() => setSwipedRow(null)}
         renderItem={renderRow}
         ListHeaderComponent={scenes.length > 0 ? ListHeader : null}
         ListEmptyComponent={ScenesEmptyState}

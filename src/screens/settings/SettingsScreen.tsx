@@ -1,3 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { TabHeader } from '../../components/Headers';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -7,10 +10,12 @@ import { LocationSection } from './LocationSection';
 import { RoutingSection } from './RoutingSection';
 
 export function SettingsScreen() {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   return (
     <Screen hasDock>
       <TabHeader title="Settings" />
-      <ScreenScrollView hasDock>
+      <ScreenScrollView ref={scrollViewRef} hasDock>
         <RoutingSection />
         <LocationSection />
         <BackupSection />

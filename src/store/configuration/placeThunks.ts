@@ -1,4 +1,5 @@
 import { parse } from 'valibot';
+import { getDistanceM } from '../../domain/geo/getDistanceM';
 import { findUsage, isUnused } from '../../domain/model/findUsage';
 import { hasChanges } from '../../domain/model/hasChanges';
 import { placeDraftSchema } from '../../domain/model/recordSchemas';
@@ -8,7 +9,13 @@ import { placeSaved, recordDeleted } from './configurationSlice';
 import { createRecordMetadata, updateRecord } from './recordMetadata';
 import { selectConfiguration, selectPlaceById, selectPlaces } from './selectors';
 
-/** Updates the place `placeId`, or adds one. Returns its id, or null at the record limit. */
+const SAME_PLACE_DISTANCE_M = 10;
+
+function isSamePlace(place: PlaceDraft, draft: PlaceDraft): boolean {
+  return place.name === draft.name && getDistanceM(place, draft) <= SAME_PLACE_DISTANCE_M;
+}
+
+/** Updates the place `placeId`, or adds one unless it is already saved. Returns its id, or null at the record limit. */
 export function savePlace(draft: PlaceDraft, placeId?: string): AppThunk<string | null> {
   return (dispatch, getState, services) => {
     const fields = parse(placeDraftSchema, draft);
@@ -18,6 +25,12 @@ export function savePlace(draft: PlaceDraft, placeId?: string): AppThunk<string 
         dispatch(placeSaved(updateRecord(place, fields, services)));
       }
       return place.id;
+    }
+    const samePlace = selectPlaces(getState()).find((savedPlace) =>
+      isSamePlace(savedPlace, fields),
+    );
+    if (samePlace) {
+      return samePlace.id;
     }
     const metadata = createRecordMetadata(selectPlaces(getState()).length, services);
     if (metadata) {

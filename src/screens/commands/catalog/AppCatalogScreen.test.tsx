@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { safeParse } from 'valibot';
 import { buildConfiguration, buildPlace } from '../../../../dev/testing/builders';
-import { pressButton, pressRole, renderApp, typeText } from '../../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressRole,
+  renderApp,
+  typeText,
+} from '../../../../dev/testing/renderApp';
 import { createTestServices } from '../../../../dev/testing/startTestApp';
 import { APP_CATALOG } from '../../../constants/appCatalog';
 import { commandDraftSchema } from '../../../domain/model/recordSchemas';
@@ -81,6 +87,32 @@ describe('screen', () => {
     await pressButton(builderTitle);
     await pressButton('Next');
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('leaving a builder with typed text asks first', async () => {
+    await pressButton('Run a shortcut');
+    await typeText('Shortcut name', 'Focus');
+    await pressButton('Back');
+    expect(services.dialogs.openDialog.title).toBe('Discard your changes?');
+  });
+
+  test('leaving the editor of a built command asks first', async () => {
+    await pressButton('Run a shortcut');
+    await typeText('Shortcut name', 'Focus');
+    await pressButton('Next');
+    await pressButton('Cancel');
+    expect(services.dialogs.history.map(({ title }) => title)).toEqual(['Discard your changes?']);
+  });
+
+  test('a place added from the directions builder is offered there', async () => {
+    await pressButton('Directions to a place');
+    await pressButton('Add a place');
+    await typeText('Search, or long-press the map', 'gym');
+    await advanceTime(400);
+    await pressButton('Gym');
+    await pressButton('Save');
+    await pressButton('Gym');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('To Gym');
   });
 
   test('a saved place becomes a directions link', async () => {

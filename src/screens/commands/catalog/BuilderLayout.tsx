@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
@@ -6,11 +6,12 @@ import { StackHeader } from '../../../components/Headers';
 import type { CommandTemplate } from '../../../constants/appCatalog';
 import { truncateToCodePoints } from '../../../domain/model/codePoints';
 import { MAX_TITLE_LENGTH } from '../../../domain/model/limits';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
 
 export interface BuilderFormProps {
   onBack: () => void;
   onBuild: (template: CommandTemplate) => void;
+  /** Reports whether leaving would lose typed text. */
+  onDirtyChange: (isDirty: boolean) => void;
 }
 
 export function formatCommandTitle(text: string): string {
@@ -22,17 +23,10 @@ interface BuilderLayoutProps {
   onBack: () => void;
   /** Shows "Next" in the header, above the keyboard. */
   onNext?: () => void;
-  /** Typed text would be lost, so the modal cannot be swiped away. */
-  isDirty?: boolean;
   children: ReactNode;
 }
 
-export function BuilderLayout({ title, onBack, onNext, isDirty, children }: BuilderLayoutProps) {
-  const navigation = useStackNavigation();
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: !isDirty });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [isDirty, navigation]);
+export function BuilderLayout({ title, onBack, onNext, children }: BuilderLayoutProps) {
   return (
     <View style={styles.layout}>
       <StackHeader

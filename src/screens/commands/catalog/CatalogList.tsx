@@ -21,13 +21,14 @@ import { LINK_BUILDERS, type LinkBuilder } from './linkBuilders';
 import { searchCatalog } from './searchCatalog';
 
 interface CatalogListProps {
+  initialQuery: string;
   onPickTemplate: (template?: CommandTemplate) => void;
   onPickBuilder: (builder: LinkBuilder) => void;
 }
 
-export function CatalogList({ onPickTemplate, onPickBuilder }: CatalogListProps) {
+export function CatalogList({ initialQuery, onPickTemplate, onPickBuilder }: CatalogListProps) {
   const contentStyle = useContentStyle(false);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(initialQuery);
   const { installedApps, categories } = searchCatalog(
     query,
     useAppSelector(selectIsInstalledByScheme),
@@ -71,7 +72,10 @@ export function CatalogList({ onPickTemplate, onPickBuilder }: CatalogListProps)
 
   const installedSection = installedApps.length > 0 && (
     <>
-      <SectionHeader title="On this iPhone" />
+      <SectionHeader
+        title="On this iPhone"
+        action={{ label: 'Use a link instead', onPress: () => onPickTemplate() }}
+      />
       <View style={styles.grid}>
         {installedApps.map((app) => (
           <GridTile key={app.url} command={app} labelLineCount={2} onPress={() => pickApp(app)} />

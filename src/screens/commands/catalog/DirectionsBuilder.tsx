@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { GroupedList } from '../../../components/GroupedList';
 import { IconDisc } from '../../../components/IconDisc';
@@ -7,6 +8,8 @@ import { COMMAND_COLORS } from '../../../constants/theme';
 import { buildDirectionsUrl, type TravelMode } from '../../../domain/links/buildUrls';
 import type { Place } from '../../../domain/model/types';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useRecordLimit } from '../../../hooks/useRecordLimit';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { selectSortedPlaces } from '../../../store/configuration/selectors';
 import { selectMapDatum } from '../../../store/location/positionSelectors';
 import { formatCoordinate } from '../../../utils/formatLocation';
@@ -24,9 +27,17 @@ const TRAVEL_MODE_ICONS: Record<TravelMode, string> = {
 };
 
 export function DirectionsBuilder({ onBack, onBuild }: BuilderFormProps) {
+  const navigation = useStackNavigation();
+  const checkCapacity = useRecordLimit('place');
   const places = useAppSelector(selectSortedPlaces);
   const { convertToMap } = useAppSelector(selectMapDatum);
   const [travelMode, setTravelMode] = useState<TravelMode>('Transit');
+
+  function addPlace() {
+    if (checkCapacity()) {
+      navigation.push('PlacePicker', { isOverModal: true });
+    }
+  }
 
   function buildCommand(place: Place) {
     onBuild({
@@ -65,11 +76,17 @@ export function DirectionsBuilder({ onBack, onBuild }: BuilderFormProps) {
             />
           ) : null
         }
+        ListFooterComponent={
+          places.length > 0 ? (
+            <Button label="Add a place" icon="plus" variant="plain" onPress={addPlace} />
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             illustration={<IconDisc icon="map-marker-outline" />}
             title="No saved places yet"
-            message="Add one in Settings, under Places. It will appear here as a destination."
+            message="Save a place once, and use it as a destination."
+            action={{ label: 'Add a place', onPress: addPlace }}
           />
         }
       />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TextFieldRow } from '../../../components/form/TextFieldRow';
 import { ListGroup } from '../../../components/ListGroup';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
@@ -19,13 +19,15 @@ const ACTIONS = {
 
 type ActionName = keyof typeof ACTIONS;
 
-export function PhoneBuilder({ onBack, onBuild }: BuilderFormProps) {
+export function PhoneBuilder({ onBack, onBuild, onDirtyChange }: BuilderFormProps) {
   const [actionName, setActionName] = useState<ActionName>('Call');
   const [phoneNumber, setPhoneNumber] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { scheme, icon, note } = ACTIONS[actionName];
   const url = buildPhoneUrl(scheme, phoneNumber);
   const error = isSubmitted && url === null ? 'Enter a phone number, in digits.' : undefined;
+
+  useEffect(() => onDirtyChange(phoneNumber !== ''), [onDirtyChange, phoneNumber]);
 
   function buildCommand() {
     setIsSubmitted(true);
@@ -36,12 +38,7 @@ export function PhoneBuilder({ onBack, onBuild }: BuilderFormProps) {
   }
 
   return (
-    <BuilderLayout
-      title="Call or message"
-      onBack={onBack}
-      onNext={buildCommand}
-      isDirty={phoneNumber !== ''}
-    >
+    <BuilderLayout title="Call or message" onBack={onBack} onNext={buildCommand}>
       <ScreenScrollView>
         <OptionChips
           options={['Call', 'Message']}

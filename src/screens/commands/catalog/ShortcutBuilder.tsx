@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TextFieldRow } from '../../../components/form/TextFieldRow';
 import { ListGroup } from '../../../components/ListGroup';
 import { NumberedSteps } from '../../../components/NumberedSteps';
@@ -14,11 +14,13 @@ const STEPS = [
   'Enter that name above.',
 ];
 
-export function ShortcutBuilder({ onBack, onBuild }: BuilderFormProps) {
+export function ShortcutBuilder({ onBack, onBuild, onDirtyChange }: BuilderFormProps) {
   const [shortcutName, setShortcutName] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isEmpty = shortcutName.trim() === '';
   const error = isSubmitted && isEmpty ? 'Enter the shortcut’s name.' : undefined;
+
+  useEffect(() => onDirtyChange(!isEmpty), [isEmpty, onDirtyChange]);
 
   function buildCommand() {
     setIsSubmitted(true);
@@ -33,7 +35,7 @@ export function ShortcutBuilder({ onBack, onBuild }: BuilderFormProps) {
   }
 
   return (
-    <BuilderLayout title="Run a shortcut" onBack={onBack} onNext={buildCommand} isDirty={!isEmpty}>
+    <BuilderLayout title="Run a shortcut" onBack={onBack} onNext={buildCommand}>
       <ScreenScrollView>
         <ListGroup>
           <TextFieldRow

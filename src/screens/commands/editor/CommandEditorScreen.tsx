@@ -43,9 +43,10 @@ export function CommandEditorScreen({ route }: ScreenProps<'CommandEditor'>) {
   }
 
   return (
-    <EditorForm
+    <EditorForm<CommandDraft>
       schema={commandDraftSchema}
-      initialValues={command ?? { ...NEW_COMMAND_DRAFT, ...template }}
+      savedValues={command}
+      newValues={{ ...NEW_COMMAND_DRAFT, ...template }}
       discardGuard={discardGuard}
       pickedValues={pickedValues}
       onSubmit={saveAndExit}

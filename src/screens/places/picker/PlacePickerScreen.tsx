@@ -48,7 +48,8 @@ export function PlacePickerScreen({ route }: ScreenProps<'PlacePicker'>) {
   return (
     <EditorForm<PlaceFormValues>
       schema={placeDraftSchema}
-      initialValues={place ?? newValues}
+      savedValues={place}
+      newValues={newValues}
       discardGuard={discardGuard}
       onSubmit={saveAndExit}
     >

@@ -13,6 +13,8 @@ import { formatNumber } from '../../../utils/formatText';
 import { findRadiusStepIndex, RADIUS_STEPS_M } from './radiusSteps';
 import { useSceneField } from './useSceneField';
 
+export const DELETED_PLACE_MESSAGE = 'That place was deleted. Choose another, or remove it.';
+
 export function PlaceFields({ hint = 'Add a place to match only near it' }: { hint?: string }) {
   const navigation = useStackNavigation();
   const placeId = useSceneField('placeId');
@@ -62,8 +64,8 @@ export function PlaceFields({ hint = 'Add a place to match only near it' }: { hi
           <ListRow
             icon="map-marker-plus-outline"
             title={placeId.value === null ? 'Anywhere' : 'Deleted place'}
-            subtitle={placeId.error ?? hint}
-            subtitleColor={placeId.error ? 'dangerText' : 'textSecondary'}
+            subtitle={placeId.value === null ? hint : DELETED_PLACE_MESSAGE}
+            subtitleColor={placeId.value === null ? 'textSecondary' : 'dangerText'}
             hasChevron
             onPress={openPicker}
           />

@@ -18,7 +18,7 @@ import {
 } from '../../../store/configuration/selectors';
 import type { ScreenProps } from '../../../types/navigation';
 import { describeDanglingReferences } from '../../../utils/describeMatch';
-import { PlaceFields } from './PlaceFields';
+import { DELETED_PLACE_MESSAGE, PlaceFields } from './PlaceFields';
 import { RankFields } from './RankFields';
 import { SavedSceneActions } from './SavedSceneActions';
 import { ScheduleFields } from './ScheduleFields';
@@ -57,7 +57,7 @@ export function SceneEditorScreen({ route }: ScreenProps<'SceneEditor'>) {
         }),
       ...(placeId &&
         !findById(places, placeId) && {
-          placeId: 'That place was deleted. Choose another, or remove it.',
+          placeId: DELETED_PLACE_MESSAGE,
         }),
     };
   }
@@ -71,10 +71,11 @@ export function SceneEditorScreen({ route }: ScreenProps<'SceneEditor'>) {
   }
 
   return (
-    <EditorForm
+    <EditorForm<SceneDraft>
       schema={sceneDraftSchema}
       getExtraErrors={getReferenceErrors}
-      initialValues={scene ?? { ...NEW_SCENE_DRAFT, ...template }}
+      savedValues={scene}
+      newValues={{ ...NEW_SCENE_DRAFT, ...template }}
       pickedValues={pickedValues}
       discardGuard={discardGuard}
       onSubmit={saveAndExit}
