@@ -41,9 +41,15 @@ export function ToastHost() {
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
         <View style={[styles.layer, { paddingTop: top + (hasBanner ? BANNER_CLEARANCE : 6) }]}>
           <View role="status" style={styles.toast}>
-            <Icon name="check-circle" size={18} color="accentText" />
+            <Icon name="check-circle" size={18} color="background" />
             {/* It is announced. As an element it would take VoiceOver's focus, then vanish. */}
-            <AppText accessible={false} variant="secondary" weight="medium" style={styles.message}>
+            <AppText
+              accessible={false}
+              variant="secondary"
+              weight="medium"
+              color="background"
+              style={styles.message}
+            >
               {toast.message}
             </AppText>
           </View>
@@ -64,9 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 16,
     paddingVertical: 11,
     borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.textPrimary,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
   message: { flexShrink: 1 },

@@ -46,6 +46,10 @@ test('a link is stored without a pasted zero-width space', () => {
   );
 });
 
+test('a blank address is stored as null', () => {
+  expect(parse(placeSchema, buildPlace({ address: ' ' })).address).toBeNull();
+});
+
 test('a scene draft requires a command', () => {
   expect(getInvalidFields(sceneDraftSchema, buildScene({ commandId: null }))).toEqual([
     'commandId',

@@ -55,7 +55,13 @@ export const commandSchema: Schema<Command> = v.object(
 
 const placeEntries = {
   name: createRequiredTextSchema(MAX_PLACE_NAME_LENGTH, 'Enter a name.'),
-  address: v.nullish(createTextSchema(MAX_ADDRESS_LENGTH), null),
+  address: v.nullish(
+    v.pipe(
+      createTextSchema(MAX_ADDRESS_LENGTH),
+      v.transform((address) => address || null),
+    ),
+    null,
+  ),
   lat: createNumberSchema(-90, 90, 'Use a latitude from -90 to 90.'),
   lon: createNumberSchema(-180, 180, 'Use a longitude from -180 to 180.'),
 };
