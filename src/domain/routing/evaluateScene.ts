@@ -1,13 +1,10 @@
 import { getDistanceM } from '../geo/getDistanceM';
-import { findById, indexById } from '../model/indexById';
+import { findById } from '../model/indexById';
 import type { LocationFix, Place, Scene } from '../model/types';
 import type { LocalTime } from './getLocalTime';
 
 /** The most that a fix's inaccuracy can add to a scene's radius. */
 export const MAX_ACCURACY_ALLOWANCE_M = 200;
-
-/** Rounded down, so that it gives a lower bound of `getDistanceM`. */
-const METRES_PER_LATITUDE_DEGREE = 111_000;
 
 export type ScheduleStatus = 'matches' | 'disabled' | 'wrongDay' | 'notStarted' | 'ended';
 export type MatchStatus = ScheduleStatus | 'tooFar' | 'locationUnavailable';
@@ -69,24 +66,6 @@ export function evaluatePlace(
   const distanceM = getDistanceM(position, place);
   const isNear = isWithinRadius(distanceM, scene.radiusM, position.accuracyM);
   return { matchStatus: isNear ? 'matches' : 'tooFar', distanceM };
-}
-
-/** Whether `evaluatePlace` matches. The latitude alone rules out most places, without trigonometry. */
-export function createPlacePredicate(
-  places: readonly Place[],
-  position: Position | null,
-): (scene: Scene) => boolean {
-  const placesById = indexById(places);
-  return (scene) => {
-    const place = scene.placeId !== null && placesById.get(scene.placeId);
-    if (place && position) {
-      const minDistanceM = Math.abs(position.lat - place.lat) * METRES_PER_LATITUDE_DEGREE;
-      if (minDistanceM > scene.radiusM + MAX_ACCURACY_ALLOWANCE_M) {
-        return false;
-      }
-    }
-    return evaluatePlace(scene, places, position).matchStatus === 'matches';
-  };
 }
 
 export function evaluateScene(

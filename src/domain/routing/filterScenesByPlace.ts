@@ -1,5 +1,6 @@
 import type { Scene } from '../model/types';
-import { createPlacePredicate, type Position } from './evaluateScene';
+import { createPlacePredicate } from './createPlacePredicate';
+import type { Position } from './evaluateScene';
 import type { RoutingRules } from './resolveRoute';
 
 /** The scenes whose place condition holds at `position`. Null stands for away from every place. */

@@ -1,5 +1,6 @@
 import type { Configuration, RouteReason, Settings } from '../model/types';
-import { createPlacePredicate, type Position } from './evaluateScene';
+import { createPlacePredicate } from './createPlacePredicate';
+import type { Position } from './evaluateScene';
 import { findTopScheduledScene } from './findTopScheduledScene';
 import type { LocalTime } from './getLocalTime';
 
