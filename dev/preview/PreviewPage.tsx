@@ -7,7 +7,8 @@ import { Phone } from './phone/Phone';
 import type { PreviewController } from './previewController';
 
 const MIN_FRAMED_WINDOW_WIDTH = 820;
-const FRAMED_SCREEN = { width: 393, minHeight: 640, maxHeight: 852 };
+/** At 667 or less, `Phone` draws a square status bar, which the rounded frame would clip. */
+const FRAMED_SCREEN = { width: 393, minHeight: 668, maxHeight: 852 };
 /** The bezel and the page's padding, above and below the screen. */
 const FRAME_VERTICAL_SPACE = 56;
 

@@ -1,7 +1,7 @@
 .panel {
   flex: 0 1 740px;
   box-sizing: border-box;
-  max-height: max(100vh, 756px);
+  max-height: max(100vh, 696px);
   padding: 20px 0 8px;
   overflow-y: auto;
   color: var(--text-primary);

@@ -9,7 +9,7 @@
 }
 
 [data-framed='true'] .phone {
-  margin: 28px 0;
+  margin: 14px 0;
   border-radius: 52px;
   box-shadow:
     0 0 0 9px #000000,
