@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { RADII, SCREEN_MARGIN } from '../constants/theme';
+import { RADII, ROW_MIN_HEIGHT, SCREEN_MARGIN } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { createThemedStyles } from '../hooks/useTheme';
@@ -14,7 +14,7 @@ import { Icon } from './Icon';
 const TOAST_DURATION_MS = 3000;
 
 /** Keeps the write-failure banner readable. */
-const BANNER_CLEARANCE = 96;
+const BANNER_CLEARANCE = 72;
 
 /** Shows the store's confirmation message above every screen, native modals included. */
 export function ToastHost() {
@@ -39,7 +39,7 @@ export function ToastHost() {
   return (
     <View style={styles.layer}>
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-        <View style={[styles.layer, { paddingTop: top + (hasBanner ? BANNER_CLEARANCE : 6) }]}>
+        <View style={[styles.layer, { paddingTop: top + (hasBanner ? BANNER_CLEARANCE : 2) }]}>
           <View role="status" style={styles.toast}>
             <Icon name="check-circle" size={18} color="background" />
             {/* It is announced. As an element it would take VoiceOver's focus, then vanish. */}
@@ -62,7 +62,7 @@ export function ToastHost() {
 const useStyles = createThemedStyles((colors) => ({
   layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   toast: {
-    alignSelf: 'center',
+    minHeight: ROW_MIN_HEIGHT,
     marginHorizontal: SCREEN_MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
