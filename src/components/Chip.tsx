@@ -1,9 +1,8 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { RADII } from '../constants/theme';
-import { useServices } from '../hooks/useServices';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
-import { SpringPressable } from './SpringPressable';
+import { SelectionPressable } from './SelectionPressable';
 
 interface ChipProps {
   label: string;
@@ -23,22 +22,15 @@ export function Chip({
   style,
 }: ChipProps) {
   const styles = useStyles();
-  const { haptics } = useServices();
-
-  function selectChip() {
-    haptics.play('selection');
-    onPress();
-  }
 
   return (
-    <SpringPressable
+    <SelectionPressable
       role={role}
       aria-label={accessibilityLabel}
-      aria-checked={isSelected}
-      allowsRapidPresses
+      isSelected={isSelected}
       hitSlop={3}
       pressedScale={0.9}
-      onPress={selectChip}
+      onPress={onPress}
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       <AppText
@@ -50,7 +42,7 @@ export function Chip({
       >
         {label}
       </AppText>
-    </SpringPressable>
+    </SelectionPressable>
   );
 }
 

@@ -10,7 +10,7 @@ import { useSinglePress } from '../hooks/useSinglePress';
 const AnimatedPressable = createAnimatedComponent(Pressable);
 const SPRING = { damping: 18, stiffness: 420, mass: 0.7 };
 
-interface SpringPressableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface SpringPressableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
   pressedScale?: number;
   /** For toggles and choices, where every tap counts. Otherwise a double tap acts once. */

@@ -10,7 +10,7 @@ import {
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { CommandTile } from '../../components/CommandTile';
 import { Icon } from '../../components/Icon';
-import { SpringPressable } from '../../components/SpringPressable';
+import { SelectionPressable } from '../../components/SelectionPressable';
 import { ListGroupItem } from '../../components/ListGroup';
 import { ListRow, ROW_TILE_SIZE } from '../../components/ListRow';
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
@@ -23,7 +23,7 @@ import { CommandBadges } from './CommandBadges';
 
 // A hold or a move starts a drag. A tap must not: no gesture would be left to end it.
 const DRAG_DELAY_MS = 220;
-const DRAG_DISTANCE = 4;
+const DRAG_DISTANCE_PT = 4;
 
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };
@@ -43,7 +43,7 @@ function DragHandle() {
   }
 
   function startDragOnMove({ nativeEvent: { pageY } }: GestureResponderEvent) {
-    if (Math.abs(pageY - (pressStartYRef.current ?? pageY)) >= DRAG_DISTANCE) {
+    if (Math.abs(pageY - (pressStartYRef.current ?? pageY)) >= DRAG_DISTANCE_PT) {
       startDrag();
     }
   }
@@ -66,25 +66,20 @@ function DragHandle() {
 
 function PinToggle({ command }: { command: Command }) {
   const dispatch = useAppDispatch();
-  const { haptics } = useServices();
   return (
-    <SpringPressable
+    <SelectionPressable
       role="switch"
       aria-label={`Pin ${command.title} to Home`}
-      aria-checked={command.pinned}
-      allowsRapidPresses
+      isSelected={command.pinned}
       pressedScale={0.8}
-      onPress={() => {
-        haptics.play('selection');
-        dispatch(setCommandPinned(command.id, !command.pinned));
-      }}
+      onPress={() => dispatch(setCommandPinned(command.id, !command.pinned))}
       style={styles.control}
     >
       <Icon
         name={command.pinned ? 'pin' : 'pin-outline'}
         color={command.pinned ? 'accentText' : 'textSecondary'}
       />
-    </SpringPressable>
+    </SelectionPressable>
   );
 }
 

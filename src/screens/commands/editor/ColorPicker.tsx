@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RowSeparator } from '../../../components/ListGroup';
-import { SpringPressable } from '../../../components/SpringPressable';
+import { SelectionPressable } from '../../../components/SelectionPressable';
 import { COMMAND_COLORS, ROW_MIN_HEIGHT } from '../../../constants/theme';
-import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../hooks/useTheme';
 import { capitalizeText } from '../../../utils/formatText';
 
@@ -13,28 +12,23 @@ interface ColorPickerProps {
 
 export function ColorPicker({ color, onChange }: ColorPickerProps) {
   const { colors } = useTheme();
-  const { haptics } = useServices();
   return (
     <View role="radiogroup" aria-label="Colour" style={styles.row}>
       <RowSeparator />
       {Object.entries(COMMAND_COLORS).map(([name, value]) => (
-        <SpringPressable
+        <SelectionPressable
           key={name}
           role="radio"
           aria-label={capitalizeText(name)}
-          aria-checked={value === color}
-          allowsRapidPresses
+          isSelected={value === color}
           pressedScale={0.85}
-          onPress={() => {
-            haptics.play('selection');
-            onChange(value);
-          }}
+          onPress={() => onChange(value)}
           style={styles.cell}
         >
           <View style={[styles.ring, value === color && { borderColor: colors.textPrimary }]}>
             <View style={[styles.dot, { backgroundColor: value }]} />
           </View>
-        </SpringPressable>
+        </SelectionPressable>
       ))}
     </View>
   );

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SpringPressable } from '../../../components/SpringPressable';
+import { SelectionPressable } from '../../../components/SelectionPressable';
 import { TOUCH_TARGET_SIZE } from '../../../constants/theme';
-import { useServices } from '../../../hooks/useServices';
 import { createThemedStyles } from '../../../hooks/useTheme';
 
 interface SwatchProps {
@@ -15,22 +14,17 @@ interface SwatchProps {
 /** One choice in a seven-column grid. A ring marks the selected one. */
 export function Swatch({ label, isSelected, onSelect, children }: SwatchProps) {
   const styles = useStyles();
-  const { haptics } = useServices();
   return (
-    <SpringPressable
+    <SelectionPressable
       role="radio"
       aria-label={label}
-      aria-checked={isSelected}
-      allowsRapidPresses
+      isSelected={isSelected}
       pressedScale={0.85}
-      onPress={() => {
-        haptics.play('selection');
-        onSelect();
-      }}
+      onPress={onSelect}
       style={styles.cell}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>{children}</View>
-    </SpringPressable>
+    </SelectionPressable>
   );
 }
 
