@@ -13,12 +13,9 @@ import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { selectSortedPlaces } from '../../../store/configuration/selectors';
 import { selectMapDatum } from '../../../store/location/positionSelectors';
 import { formatCoordinate } from '../../../utils/formatLocation';
-import {
-  BuilderLayout,
-  OptionChips,
-  formatCommandTitle,
-  type BuilderFormProps,
-} from './BuilderLayout';
+import { formatCommandTitle, type BuilderFormProps } from './builderForm';
+import { BuilderLayout } from './BuilderLayout';
+import { OptionChips } from './OptionChips';
 
 const TRAVEL_MODE_ICONS: Record<TravelMode, string> = {
   Transit: '🚇',

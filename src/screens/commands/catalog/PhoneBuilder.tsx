@@ -5,12 +5,9 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionFooter } from '../../../components/SectionHeader';
 import { COMMAND_COLORS } from '../../../constants/theme';
 import { buildPhoneUrl } from '../../../domain/links/buildUrls';
-import {
-  BuilderLayout,
-  OptionChips,
-  formatCommandTitle,
-  type BuilderFormProps,
-} from './BuilderLayout';
+import { formatCommandTitle, type BuilderFormProps } from './builderForm';
+import { BuilderLayout } from './BuilderLayout';
+import { OptionChips } from './OptionChips';
 
 const ACTIONS = {
   Call: { scheme: 'tel', icon: '📞', note: 'Your iPhone asks before it dials.' },

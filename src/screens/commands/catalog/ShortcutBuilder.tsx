@@ -6,7 +6,8 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionFooter, SectionHeader } from '../../../components/SectionHeader';
 import { COMMAND_COLORS } from '../../../constants/theme';
 import { buildShortcutUrl } from '../../../domain/links/buildUrls';
-import { BuilderLayout, formatCommandTitle, type BuilderFormProps } from './BuilderLayout';
+import { formatCommandTitle, type BuilderFormProps } from './builderForm';
+import { BuilderLayout } from './BuilderLayout';
 
 const STEPS = [
   'In the Shortcuts app, tap + and add the action “Open App”.',

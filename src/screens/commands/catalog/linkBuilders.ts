@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../../../components/Icon';
-import type { BuilderFormProps } from './BuilderLayout';
+import type { BuilderFormProps } from './builderForm';
 import { DirectionsBuilder } from './DirectionsBuilder';
 import { PhoneBuilder } from './PhoneBuilder';
 import { ShortcutBuilder } from './ShortcutBuilder';
