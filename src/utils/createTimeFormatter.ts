@@ -64,9 +64,7 @@ export function createTimeFormatter(clock: Clock, uses24HourClock: boolean) {
   }
 
   return {
-    formatTime,
     formatMinute,
-    formatEndMinute,
     formatMinuteRange,
     formatDateTime,
     formatRelativeDateTime,

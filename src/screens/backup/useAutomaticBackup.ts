@@ -18,21 +18,21 @@ export function useAutomaticBackup(): void {
   const canStart = useAppSelector(
     (state) => selectIsLoaded(state) && !selectIsRunning(state) && !selectIsLinkPending(state),
   );
-  const hasChecked = useRef(false);
+  const hasCheckedRef = useRef(false);
 
   useEffect(() => {
     if (!isInBackground) {
-      hasChecked.current = false;
+      hasCheckedRef.current = false;
     }
   }, [isInBackground]);
 
   useEffect(() => {
-    if (!canStart || hasChecked.current) {
+    if (!canStart || hasCheckedRef.current) {
       return undefined;
     }
     const timer = setTimeout(
       () => {
-        hasChecked.current = true;
+        hasCheckedRef.current = true;
         void dispatch(backUpIfDue());
       },
       isInBackground ? 0 : IDLE_DELAY_MS,

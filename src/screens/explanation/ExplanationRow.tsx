@@ -9,7 +9,7 @@ import { selectPlaceById, selectSceneById } from '../../store/configuration/sele
 import {
   selectIsLocationUnavailable,
   selectLocalTime,
-  selectRoutePreview,
+  selectIsPreviewPending,
 } from '../../store/routing/previewSelectors';
 import { describeMatch, RANKING_RULE_PHRASES } from '../../utils/describeMatch';
 import { capitalizeText, joinDetails, quoteName } from '../../utils/formatText';
@@ -41,9 +41,7 @@ function useExplanationText(explanation: SceneExplanation): string {
 export function ExplanationRow({ explanation }: { explanation: SceneExplanation }) {
   const { scene, matchStatus } = explanation;
   const navigation = useStackNavigation();
-  const isPending = useAppSelector(
-    (state) => selectRoutePreview(state).locationState === 'pending',
-  );
+  const isPending = useAppSelector(selectIsPreviewPending);
   const subtitle = useExplanationText(explanation);
   const badge =
     (matchStatus === 'bestMatch' && (

@@ -12,7 +12,7 @@ import {
 import {
   selectIsLocationUnavailable,
   selectLocalTime,
-  selectRoutePreview,
+  selectIsPreviewPending,
   selectUsableFix,
 } from '../../store/routing/previewSelectors';
 import type { RootState } from '../../store/types';
@@ -32,9 +32,7 @@ const selectNextChange = createSelector(
 export function useNextChangeText(): string {
   const { formatMinute } = useTimeFormatter();
   const hasScenes = useAppSelector((state) => selectScenes(state).length > 0);
-  const isPending = useAppSelector(
-    (state) => selectRoutePreview(state).locationState === 'pending',
-  );
+  const isPending = useAppSelector(selectIsPreviewPending);
   const nextChange = useAppSelector(selectNextChange);
   const requiredPlace = useAppSelector((state) =>
     selectIsPositionUnknown(state)

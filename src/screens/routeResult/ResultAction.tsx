@@ -29,7 +29,7 @@ export function ResultAction({ failure, command }: ResultActionProps) {
     navigation.pop(editorDepth === -1 ? routes.length - 1 : editorDepth);
   }
 
-  /** Returns to the command's editor if it is open: a second one would be overwritten by the first. */
+  /** Returns to the command's editor if it is open, so that the stack holds only one. */
   function editCommand(commandId: string) {
     const editorDepth = getRoutes().findIndex(
       ({ name, params }) =>

@@ -1,9 +1,22 @@
 import * as v from 'valibot';
-import { lastRouteSchema } from '../../domain/model/lastRouteSchema';
-import type { Configuration } from '../../domain/model/types';
+import {
+  LOCATION_STATUSES,
+  OPEN_STATUSES,
+  ROUTE_REASONS,
+  type Configuration,
+} from '../../domain/model/types';
 
 const nullableString = v.nullable(v.string());
 const nullableNumber = v.nullable(v.number());
+
+const lastRouteSchema = v.object({
+  sceneId: nullableString,
+  commandId: nullableString,
+  at: v.string(),
+  reason: v.picklist(ROUTE_REASONS),
+  locationStatus: v.optional(v.picklist(LOCATION_STATUSES)),
+  openStatus: v.optional(v.picklist(OPEN_STATUSES)),
+});
 
 /**
  * Storage version 1. It checks types only: values passed the model's rules when they were saved,

@@ -55,3 +55,7 @@ export const selectRoutePreview = createSelector(
     return { ...route, locationState: isLocationUnavailable ? 'unavailable' : 'pending' };
   },
 );
+
+export function selectIsPreviewPending(state: RootState): boolean {
+  return selectRoutePreview(state).locationState === 'pending';
+}
